@@ -1,0 +1,105 @@
+import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withGradleProperties } from 'expo/config-plugins';
+
+import { version } from './package.json';
+import { firebaseFiles, hasFirebaseFiles } from './scripts/firebaseFiles';
+
+const APPLICATION_ID = 'app.maju.interpreter';
+const BACKGROUND_COLOR = '#0B1A1F';
+const MICROPHONE_PURPOSE = 'Maju listens while you speak so that it can interpret for you.';
+const CAMERA_PURPOSE = 'Maju uses the camera for video meetings and for photos that you send in chat.';
+const PHOTOS_PURPOSE = 'Maju opens your photos when you choose one to send in chat.';
+
+type Plugins = NonNullable<ExpoConfig['plugins']>;
+
+const firebasePlugins: Plugins = [
+  // Swift Package Manager, the default, rejects static frameworks.
+  ['@react-native-firebase/app', { ios: { disableSPM: true } }],
+  '@react-native-firebase/crashlytics',
+];
+
+const firebaseIosBuildProperties = {
+  useFrameworks: 'static',
+  forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics', 'react-native-webrtc'],
+};
+
+const plugins: Plugins = [
+  'expo-asset',
+  'expo-font',
+  'expo-image',
+  ['expo-secure-store', { faceIDPermission: false }],
+  // The app sets its own layout direction, so that a language change needs no restart.
+  ['expo-localization', { supportsRTL: false }],
+  ['expo-audio', { microphonePermission: MICROPHONE_PURPOSE, enableBackgroundPlayback: false }],
+  [
+    'react-native-audio-api',
+    {
+      iosMicrophonePermission: MICROPHONE_PURPOSE,
+      androidFSTypes: ['microphone'],
+      androidPermissions: [
+        'android.permission.FOREGROUND_SERVICE',
+        'android.permission.FOREGROUND_SERVICE_MICROPHONE',
+      ],
+      disableFFmpeg: true,
+      disableStaticExternalLibs: true,
+    },
+  ],
+  ['expo-camera', { cameraPermission: CAMERA_PURPOSE, microphonePermission: MICROPHONE_PURPOSE }],
+  [
+    'expo-image-picker',
+    {
+      photosPermission: PHOTOS_PURPOSE,
+      cameraPermission: CAMERA_PURPOSE,
+      microphonePermission: MICROPHONE_PURPOSE,
+    },
+  ],
+  [
+    '@config-plugins/react-native-webrtc',
+    { cameraPermission: CAMERA_PURPOSE, microphonePermission: MICROPHONE_PURPOSE },
+  ],
+  [
+    'expo-build-properties',
+    {
+      android: { extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'] },
+      ios: hasFirebaseFiles ? firebaseIosBuildProperties : {},
+    },
+  ],
+  ...(hasFirebaseFiles ? firebasePlugins : []),
+];
+
+const config: ExpoConfig = {
+  name: 'Maju',
+  slug: 'maju',
+  scheme: 'maju',
+  version,
+  orientation: 'portrait',
+  userInterfaceStyle: 'dark',
+  backgroundColor: BACKGROUND_COLOR,
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    googleServicesFile: hasFirebaseFiles ? firebaseFiles.ios : undefined,
+  },
+  android: {
+    package: APPLICATION_ID,
+    googleServicesFile: hasFirebaseFiles ? firebaseFiles.android : undefined,
+    permissions: ['android.permission.POST_NOTIFICATIONS'],
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+  },
+  web: { output: 'single', themeColor: BACKGROUND_COLOR },
+  extra: { hasFirebase: hasFirebaseFiles },
+  plugins,
+};
+
+/** AsyncStorage on Android holds 6 MB by default, less than one large glossary and its notes. */
+function withLargeAsyncStorage(expoConfig: ExpoConfig): ExpoConfig {
+  return withGradleProperties(expoConfig, (gradleConfig) => {
+    gradleConfig.modResults = AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      gradleConfig.modResults,
+      'AsyncStorage_db_size_in_MB',
+      '512',
+    );
+    return gradleConfig;
+  });
+}
+
+export default withLargeAsyncStorage(config);

@@ -1,0 +1,5 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const { applySharedMetroOptions } = require('./scripts/metroOptions');
+
+module.exports = applySharedMetroOptions(getDefaultConfig(__dirname));
