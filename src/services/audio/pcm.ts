@@ -1,0 +1,54 @@
+/** All captured audio is mono, signed 16-bit PCM at this rate. */
+export const SAMPLE_RATE = 16_000;
+
+const FULL_SCALE = 32_768;
+const SILENCE_DB = -100;
+const METER_MIN_DB = -60;
+const METER_MAX_DB = -15;
+
+export function toSampleCount(durationMs: number): number {
+  return Math.round((durationMs * SAMPLE_RATE) / 1000);
+}
+
+export function toDurationMs(sampleCount: number): number {
+  return Math.round((sampleCount * 1000) / SAMPLE_RATE);
+}
+
+export function concatenateSamples(chunks: readonly Int16Array[]): Int16Array {
+  const samples = new Int16Array(chunks.reduce((total, chunk) => total + chunk.length, 0));
+  let offset = 0;
+  for (const chunk of chunks) {
+    samples.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return samples;
+}
+
+/** Returns a copy, because axios sends the entire backing buffer of a typed array. */
+export function toPcmBytes(samples: Int16Array): ArrayBuffer {
+  return samples.slice().buffer;
+}
+
+export function toInt16Samples(samples: Float32Array): Int16Array {
+  return Int16Array.from(samples, (sample) =>
+    Math.max(-FULL_SCALE, Math.min(FULL_SCALE - 1, Math.round(sample * FULL_SCALE))),
+  );
+}
+
+export function toFloatSamples(samples: Int16Array): Float32Array {
+  return Float32Array.from(samples, (sample) => sample / FULL_SCALE);
+}
+
+/** Returns the RMS level in dBFS. */
+export function measureLevelDb(samples: Int16Array): number {
+  let energy = 0;
+  for (const sample of samples) energy += sample * sample;
+  if (energy === 0) return SILENCE_DB;
+  return 10 * Math.log10(energy / samples.length / FULL_SCALE ** 2);
+}
+
+/** Returns the level for a meter, from 0 (silence) to 1 (loud speech). */
+export function measureMeterLevel(samples: Int16Array): number {
+  const ratio = (measureLevelDb(samples) - METER_MIN_DB) / (METER_MAX_DB - METER_MIN_DB);
+  return Math.max(0, Math.min(1, ratio));
+}
