@@ -1,0 +1,7 @@
+import type { SecretStorage } from './types';
+
+export const secretStorage: SecretStorage = {
+  getItem: async (key) => localStorage.getItem(key),
+  setItem: async (key, value) => localStorage.setItem(key, value),
+  removeItem: async (key) => localStorage.removeItem(key),
+};

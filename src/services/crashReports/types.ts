@@ -1,0 +1,4 @@
+export interface CrashReporter {
+  /** Reports where `error` was thrown. Its message is never sent, because it can hold user text. */
+  recordError(error: unknown): void;
+}

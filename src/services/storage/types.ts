@@ -1,0 +1,9 @@
+export type StorageEntry = [key: string, value: string];
+
+/** The device's key-value database: AsyncStorage on phones and IndexedDB on the web. */
+export interface KeyValueStorage {
+  getItems(keys: string[]): Promise<(string | null)[]>;
+  setItems(entries: StorageEntry[]): Promise<void>;
+  removeItems(keys: string[]): Promise<void>;
+  getAllKeys(): Promise<readonly string[]>;
+}
