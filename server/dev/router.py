@@ -1,0 +1,31 @@
+"""Routes that only the development entry serves."""
+
+from fastapi import APIRouter
+
+from dev.engines import list_fake_names
+from dev.fakes.behavior import FakeBehavior, FakeControls
+from maju.accounts.dependencies import CurrentUser
+from maju.context import Context
+from maju.errors import NotFoundError
+from maju.schemas import ApiModel
+
+router = APIRouter(prefix="/dev")
+
+
+class EngineReport(ApiModel):
+    fakes: list[str]
+
+
+@router.get("/engines")
+async def get_engine_report(context: Context) -> EngineReport:
+    return EngineReport(fakes=list_fake_names(context.engines))
+
+
+@router.put("/engines/{engine_name}/behavior", status_code=204)
+async def set_fake_behavior(
+    context: Context, user: CurrentUser, engine_name: str, body: FakeBehavior
+) -> None:
+    """Applies to the caller's requests and to the jobs that they queue."""
+    if engine_name not in list_fake_names(context.engines):
+        raise NotFoundError("fake engine")
+    FakeControls(context.settings.storage_directory).set_behavior(engine_name, body, user.id)

@@ -1,0 +1,17 @@
+"""Every job that the worker runs."""
+
+from datetime import timedelta
+
+from maju.health.tasks import record_scheduler_run
+from maju.jobs.queue import Job, PeriodicJob
+from maju.jobs.tasks import purge_consumed_messages
+from maju.limits.tasks import purge_expired_rate_windows
+
+JOBS: list[Job] = []
+
+# The schedule restarts with the scheduler, so no interval exceeds an hour.
+PERIODIC_JOBS: dict[PeriodicJob, timedelta] = {
+    purge_consumed_messages: timedelta(minutes=10),
+    purge_expired_rate_windows: timedelta(minutes=10),
+    record_scheduler_run: timedelta(seconds=30),
+}

@@ -1,0 +1,16 @@
+"""Every route and socket message of the API."""
+
+from typing import Any
+
+from maju.accounts.router import router as accounts_router
+from maju.files.content_router import router as file_content_router
+from maju.health.router import router as health_router
+
+ROUTERS = [
+    accounts_router,
+    file_content_router,
+    health_router,
+]
+
+# Schema name to type. OpenAPI has no sockets, so these are exported for the app's generated types.
+SOCKET_MESSAGE_TYPES: dict[str, Any] = {}
