@@ -1,6 +1,12 @@
 /** All captured audio is mono, signed 16-bit PCM at this rate. */
 export const SAMPLE_RATE = 16_000;
 
+/** Audio moves through the pipeline in 32 ms frames, the length that Silero scores. */
+export const FRAME_SAMPLE_COUNT = 512;
+
+/** An utterance lasts at most 60 s. */
+export const MAX_UTTERANCE_FRAME_COUNT = toFrameCount(60_000);
+
 const FULL_SCALE = 32_768;
 const SILENCE_DB = -100;
 const METER_MIN_DB = -60;
@@ -8,6 +14,10 @@ const METER_MAX_DB = -15;
 
 export function toSampleCount(durationMs: number): number {
   return Math.round((durationMs * SAMPLE_RATE) / 1000);
+}
+
+export function toFrameCount(durationMs: number): number {
+  return Math.round(toSampleCount(durationMs) / FRAME_SAMPLE_COUNT);
 }
 
 export function toDurationMs(sampleCount: number): number {

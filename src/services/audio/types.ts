@@ -16,7 +16,7 @@ export interface CaptureOptions {
   onInterruption?: () => void;
   source?: CaptureSource;
   /** Keeps capturing with the screen locked. Android shows this text in a notification. */
-  backgroundNotice?: { title: string; text: string };
+  backgroundNotice?: { title: string; text: string; pauseLabel: string };
 }
 
 /** `limit` means that the turn reached the maximum duration and continues in the next turn. */

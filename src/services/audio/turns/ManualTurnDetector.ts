@@ -1,0 +1,45 @@
+import { toFrameCount } from '../pcm';
+import type { TurnEvent } from '../types';
+import { OpenTurn } from './OpenTurn';
+
+const SPEECH_PROBABILITY = 0.5;
+/** Audio after the last pause is dropped, so anything that might be speech ends the pause. */
+const RESUME_PROBABILITY = 0.25;
+const PAUSE_FRAME_COUNT = toFrameCount(160);
+
+/** Tap-to-talk: the user starts and ends the turn, and pauses only trigger speculation. */
+export class ManualTurnDetector {
+  private turn: OpenTurn | null = null;
+  private silentFrameCount = 0;
+  private hasSpeech = false;
+
+  constructor(private readonly onEvent: (event: TurnEvent) => void) {}
+
+  /** Emits `start`, unless a turn is already open. */
+  openTurn(): OpenTurn {
+    this.turn ??= new OpenTurn(0, this.onEvent);
+    return this.turn;
+  }
+
+  /** A frame without a `probability` is always sent. */
+  pushFrame(frame: Int16Array, probability: number | null): void {
+    const turn = this.openTurn();
+    const isSilent = probability !== null && probability < RESUME_PROBABILITY;
+    this.silentFrameCount = isSilent ? this.silentFrameCount + 1 : 0;
+    this.hasSpeech ||= probability !== null && probability >= SPEECH_PROBABILITY;
+
+    if (!isSilent) turn.resume();
+    turn.appendFrame(frame);
+    if (this.hasSpeech && this.silentFrameCount >= PAUSE_FRAME_COUNT) turn.pause();
+  }
+
+  finishTurn(): void {
+    this.turn?.commit('manual');
+    this.turn = null;
+  }
+
+  cancelTurn(): void {
+    this.turn?.cancel();
+    this.turn = null;
+  }
+}
