@@ -25,3 +25,16 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: jest.fn(async (key: string) => void values.delete(key)),
   };
 });
+
+jest.mock('react-native-audio-api', () => jest.requireActual('./audio/fakeLibraries').audioApi);
+jest.mock('expo-audio', () => jest.requireActual('./audio/fakeLibraries').expoAudio);
+jest.mock('expo-speech', () => jest.requireActual('./audio/fakeLibraries').expoSpeech);
+jest.mock('../modules/audio-route', () => jest.requireActual('./audio/fakeLibraries').audioRoute);
+jest.mock(
+  '../src/services/audio/detector/loadSilero',
+  () => jest.requireActual('./audio/fakeLibraries').silero,
+);
+jest.mock(
+  '../src/services/audio/playback/clipFile',
+  () => jest.requireActual('./audio/fakeLibraries').clipFile,
+);

@@ -66,8 +66,13 @@ export const fakeDevice = {
 };
 
 export function startSound(sound: Omit<PlayedSound, 'device' | 'isStopped'>, isForcedToLoudspeaker = false) {
-  const isOnEarphones = fakeDevice.hasEarphones && !fakeDevice.isOverriddenToLoudspeaker && !isForcedToLoudspeaker;
-  const playedSound: PlayedSound = { ...sound, device: isOnEarphones ? 'earphones' : 'loudspeaker', isStopped: false };
+  const isOnEarphones =
+    fakeDevice.hasEarphones && !fakeDevice.isOverriddenToLoudspeaker && !isForcedToLoudspeaker;
+  const playedSound: PlayedSound = {
+    ...sound,
+    device: isOnEarphones ? 'earphones' : 'loudspeaker',
+    isStopped: false,
+  };
   fakeDevice.playedSounds.push(playedSound);
   return playedSound;
 }

@@ -26,7 +26,10 @@ class AudioRecorder {
 
   onAudioReady(_options: unknown, callback: (event: unknown) => void) {
     this.unsubscribe = deviceEvents.samples.subscribe((samples) =>
-      callback({ numFrames: samples.length, buffer: { sampleRate: SAMPLE_RATE, getChannelData: () => samples } }),
+      callback({
+        numFrames: samples.length,
+        buffer: { sampleRate: SAMPLE_RATE, getChannelData: () => samples },
+      }),
     );
     return SUCCESS;
   }
@@ -79,7 +82,11 @@ function createAudioPlayer() {
     addListener: (_name: string, listener: typeof emitStatus) => (emitStatus = listener),
     setPlaybackRate: (rate: number) => (speed = rate),
     play() {
-      sound = startSound({ content: clipFileContent, speed, finish: () => emitStatus({ didJustFinish: true }) });
+      sound = startSound({
+        content: clipFileContent,
+        speed,
+        finish: () => emitStatus({ didJustFinish: true }),
+      });
       emitStatus({ playing: true, timeControlStatus: 'playing' });
     },
     pause() {

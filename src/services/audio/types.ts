@@ -2,10 +2,7 @@
 export type CaptureSource = 'microphone' | 'browserTab';
 
 export type CaptureErrorCode =
-  | 'permission_denied'
-  | 'microphone_unavailable'
-  | 'tab_audio_unavailable'
-  | 'detector_unavailable';
+  'permission_denied' | 'microphone_unavailable' | 'tab_audio_unavailable' | 'detector_unavailable';
 
 export type MicrophonePermission = 'undetermined' | 'granted' | 'denied';
 

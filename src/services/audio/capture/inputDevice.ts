@@ -58,7 +58,10 @@ async function requestPermission(): Promise<boolean> {
 }
 
 /** The notification starts Android's foreground service. iOS needs only its background mode. */
-async function startForegroundService({ backgroundNotice, onInterruption }: InputOptions): Promise<Input | null> {
+async function startForegroundService({
+  backgroundNotice,
+  onInterruption,
+}: InputOptions): Promise<Input | null> {
   if (!backgroundNotice || Platform.OS !== 'android') return null;
   await RecordingNotificationManager.show({
     title: backgroundNotice.title,

@@ -39,7 +39,9 @@ export async function startScoredCapture(options: ScoredCaptureOptions): Promise
   const capture = await startCapture({
     ...options,
     onFrame(frame) {
-      pendingFrames = pendingFrames.then(options.isMuted?.() ? options.onMutedFrame : () => deliverFrame(frame));
+      pendingFrames = pendingFrames.then(
+        options.isMuted?.() ? options.onMutedFrame : () => deliverFrame(frame),
+      );
     },
     onInterruption: () => void end().then(options.onInterruption),
   });

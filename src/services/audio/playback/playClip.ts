@@ -64,7 +64,8 @@ export const playClip: PlayClip = async (clip, options) => {
   await configureAudioMode();
   const needsOverride = options.output === 'loudspeaker' && getAudioRoute().earphones === 'connected';
   if (!needsOverride || !audioRouteModule) return playOnCurrentOutput(clip, options);
-  if (audioRouteModule.platform === 'android') return playOnAndroidLoudspeaker(audioRouteModule, clip, options);
+  if (audioRouteModule.platform === 'android')
+    return playOnAndroidLoudspeaker(audioRouteModule, clip, options);
 
   // iOS drops the override at every route change, so it is set for each clip.
   await activateAudioSession();

@@ -17,7 +17,11 @@ async function playAudio(clip: AudioClip, { speed, signal, onStart }: PlayOption
       element.addEventListener('playing', onStart, listenerOptions);
       element.addEventListener('error', () => resolve('failed'), listenerOptions);
       // `pause` precedes `ended`, and also fires alone when the system or a media key pauses.
-      element.addEventListener('pause', () => resolve(element.ended ? 'finished' : 'stopped'), listenerOptions);
+      element.addEventListener(
+        'pause',
+        () => resolve(element.ended ? 'finished' : 'stopped'),
+        listenerOptions,
+      );
       element.src = url;
       element.playbackRate = speed;
       element.play().catch(() => resolve('failed'));

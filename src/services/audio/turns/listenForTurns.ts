@@ -9,7 +9,11 @@ import { TurnDetector } from './TurnDetector';
 const IDLE_FRAME_COUNT = toFrameCount(5 * 60_000);
 
 /** Hands-free: listens until stopped, interrupted or idle, and reports each turn. */
-export async function listenForTurns({ onEvent, onIdle, ...options }: TurnListenerOptions): Promise<TurnListener> {
+export async function listenForTurns({
+  onEvent,
+  onIdle,
+  ...options
+}: TurnListenerOptions): Promise<TurnListener> {
   await loadVoiceDetector();
 
   let idleFrameCount = 0;
