@@ -1,0 +1,43 @@
+import { Platform, type TextStyle } from 'react-native';
+
+import { getTextDirection, LANGUAGES, type LanguageCode } from '../constants/languages';
+
+export type TextAlignment = 'start' | 'center' | 'end';
+
+const isWeb = Platform.OS === 'web';
+
+const RIGHT_TO_LEFT_MARK = '\u200F';
+const LEFT_TO_RIGHT_ISOLATE = '\u2066';
+const POP_DIRECTIONAL_ISOLATE = '\u2069';
+const LATIN_RUN = /[A-Za-z\d][A-Za-z\d .,:/%°-]*[A-Za-z\d%°²³]/g;
+const NUMBER_WITH_SUFFIX = /^\d.*[A-Za-z°-]/;
+
+/** Returns the DOM attributes that set the direction and language on the web. */
+export function getDirectionProps(language: LanguageCode): { dir?: 'ltr' | 'rtl'; lang?: string } {
+  return isWeb ? { dir: getTextDirection(language), lang: language } : {};
+}
+
+/** Returns the style that sets the direction on phones; the web rejects `direction`. */
+export function getDirectionStyle(language: LanguageCode): { direction?: 'ltr' | 'rtl' } {
+  return isWeb ? {} : { direction: getTextDirection(language) };
+}
+
+export function getTextAlignmentStyle(language: LanguageCode, alignment: TextAlignment): TextStyle {
+  const writingDirection = getTextDirection(language);
+  if (alignment === 'center') return { writingDirection, textAlign: 'center' };
+  // Phones swap 'left' and 'right' under a right-to-left `direction`; browsers do not.
+  const isMirrored = isWeb && LANGUAGES[language].isRightToLeft;
+  return { writingDirection, textAlign: (alignment === 'start') === isMirrored ? 'right' : 'left' };
+}
+
+/** Android takes a paragraph's direction from its first letter, which may be Latin. */
+export function getDirectionPrefix(language: LanguageCode): string {
+  return Platform.OS === 'android' && LANGUAGES[language].isRightToLeft ? RIGHT_TO_LEFT_MARK : '';
+}
+
+/** Isolates runs such as "3.5 mm" and "010-1234", whose parts right-to-left text would reverse. */
+export function isolateNumericRuns(text: string): string {
+  return text.replace(LATIN_RUN, (run) =>
+    NUMBER_WITH_SUFFIX.test(run) ? `${LEFT_TO_RIGHT_ISOLATE}${run}${POP_DIRECTIONAL_ISOLATE}` : run,
+  );
+}
