@@ -80,7 +80,7 @@ export function Composer({
       <IconButton
         icon="arrow-up"
         variant="primary"
-        accessibilityLabel={t('components.send')}
+        accessibilityLabel={t('common.send')}
         isDisabled={!canSend}
         onPress={onSend}
       />

@@ -63,7 +63,7 @@ export function ConfirmDialog({
             />
             <Button
               variant="ghost"
-              label={cancelLabel ?? t('components.cancel')}
+              label={cancelLabel ?? t('common.cancel')}
               isDisabled={isLoading}
               onPress={onCancel}
             />

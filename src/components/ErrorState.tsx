@@ -17,7 +17,7 @@ export function ErrorState({ title, message, onRetry }: ErrorStateProps) {
       color={colors.danger}
       title={title ?? t('components.error.title')}
       message={message ?? t('components.error.message')}
-      action={onRetry && { label: t('components.retry'), icon: 'refresh', onPress: onRetry }}
+      action={onRetry && { label: t('common.retry'), icon: 'refresh', onPress: onRetry }}
     />
   );
 }

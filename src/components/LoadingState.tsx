@@ -11,7 +11,7 @@ export function LoadingState({ label }: { label?: string }) {
       <ActivityIndicator
         size="large"
         color={colors.primaryBright}
-        accessibilityLabel={label ?? t('components.loading')}
+        accessibilityLabel={label ?? t('common.loading')}
       />
       {!!label && (
         <AppText aria-hidden variant="secondary" align="center">

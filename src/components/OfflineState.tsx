@@ -14,9 +14,9 @@ export function OfflineState({ message, onRetry }: OfflineStateProps) {
     <EmptyState
       icon="cloud-offline"
       color={colors.amber}
-      title={t('components.offline.title')}
+      title={t('common.noConnection')}
       message={message ?? t('components.offline.message')}
-      action={onRetry && { label: t('components.retry'), icon: 'refresh', onPress: onRetry }}
+      action={onRetry && { label: t('common.retry'), icon: 'refresh', onPress: onRetry }}
     />
   );
 }

@@ -30,9 +30,9 @@ export function PermissionDenied({ permission, onRetry, isCompact = false }: Per
   const steps = t(isWeb ? 'components.permission.browserSteps' : 'components.permission.phoneSteps');
   const message = `${reason} ${steps}`;
   const action: ButtonAction | undefined = isWeb
-    ? onRetry && { label: t('components.retry'), icon: 'refresh', onPress: onRetry }
+    ? onRetry && { label: t('common.retry'), icon: 'refresh', onPress: onRetry }
     : {
-        label: t('components.permission.openSettings'),
+        label: t('common.openSettings'),
         icon: 'settings-outline',
         onPress: () => void Linking.openSettings(),
       };

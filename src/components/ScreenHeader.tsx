@@ -28,7 +28,7 @@ export function ScreenHeader({
   return (
     <View style={styles.header}>
       {onBack && (
-        <IconButton icon="chevron-back" accessibilityLabel={t('components.back')} onPress={onBack} />
+        <IconButton icon="chevron-back" accessibilityLabel={t('common.back')} onPress={onBack} />
       )}
       {leading}
       <View style={styles.titles}>

@@ -34,7 +34,7 @@ export function SearchField({ value, onChangeText, placeholder, style }: SearchF
         <IconButton
           icon="close-circle"
           variant="plain"
-          accessibilityLabel={t('components.clear')}
+          accessibilityLabel={t('common.clear')}
           onPress={() => onChangeText('')}
         />
       )}

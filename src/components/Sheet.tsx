@@ -89,7 +89,7 @@ function PresentedSheet({
               <AppText variant="title" accessibilityRole="header" numberOfLines={3} style={styles.title}>
                 {title}
               </AppText>
-              <IconButton icon="close" accessibilityLabel={t('components.close')} onPress={requestClose} />
+              <IconButton icon="close" accessibilityLabel={t('common.close')} onPress={requestClose} />
             </View>
           </View>
           <View style={styles.content}>
