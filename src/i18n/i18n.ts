@@ -5,6 +5,7 @@ import { initReactI18next } from 'react-i18next';
 
 import { isLanguageCode, type LanguageCode } from '../constants/languages';
 import english from '../locales/en.json';
+import { setDocumentLanguage } from './documentLanguage';
 import { localeLoaders } from './localeLoaders';
 
 const NAMESPACE = 'translation';
@@ -21,6 +22,8 @@ void i18n.use(initReactI18next).init({
   // Components render again when a locale finishes loading.
   react: { bindI18nStore: 'added', useSuspense: false },
 });
+
+i18n.on('languageChanged', setDocumentLanguage);
 
 /** Loads the strings of `language` once. Rejects when the web build cannot fetch them. */
 export async function loadLocale(language: LanguageCode): Promise<void> {

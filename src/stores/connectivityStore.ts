@@ -1,5 +1,6 @@
-import NetInfo from '@react-native-community/netinfo';
 import { create } from 'zustand';
+
+import { watchNetwork } from '../services/connectivity/watchNetwork';
 
 interface ConnectivityState {
   isOnline: boolean;
@@ -9,11 +10,7 @@ export const useConnectivityStore = create<ConnectivityState>(() => ({ isOnline:
 
 /** Follows the device's network connection. Returns the function that stops it. */
 export function watchConnectivity(): () => void {
-  // Reachability would probe a third-party host, and a server on a closed network works without it.
-  NetInfo.configure({ reachabilityShouldRun: () => false });
-  return NetInfo.addEventListener(({ isConnected }) => {
-    useConnectivityStore.setState({ isOnline: isConnected !== false });
-  });
+  return watchNetwork((isOnline) => useConnectivityStore.setState({ isOnline }));
 }
 
 /** Calls `listener` each time the connection returns. Returns the function that unsubscribes it. */

@@ -7,6 +7,8 @@ interface PersistedStoreOptions<State> extends ValueFormat<State> {
   /** Unique among stores; it is the storage key. */
   name: string;
   initialState: State;
+  /** False for a cache of server data, which is not carried over to another account. */
+  isTransferable?: boolean;
 }
 
 export type PersistedStore<State> = UseBoundStore<StoreApi<State & { isLoaded: boolean }>>;
@@ -18,6 +20,7 @@ export type PersistedStore<State> = UseBoundStore<StoreApi<State & { isLoaded: b
 export function createPersistedStore<State extends object>({
   name,
   initialState,
+  isTransferable = true,
   ...format
 }: PersistedStoreOptions<State>): PersistedStore<State> {
   const storedValue = createStoredValue(`store.${name}`, format);
@@ -40,8 +43,10 @@ export function createPersistedStore<State extends object>({
     },
     reset: () => useStore.setState({ ...initialState, isLoaded: false }, true),
     async transfer({ sourceUserId }) {
-      const sourceState = await storedValue.read(sourceUserId);
-      useStore.setState((state) => ({ ...state, ...sourceState }));
+      if (isTransferable) {
+        const sourceState = await storedValue.read(sourceUserId);
+        useStore.setState((state) => ({ ...state, ...sourceState }));
+      }
     },
   });
 

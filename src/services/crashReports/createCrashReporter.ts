@@ -1,0 +1,3 @@
+import type { CreateCrashReporter } from './types';
+
+export const createCrashReporter: CreateCrashReporter = () => ({ recordError: () => undefined });

@@ -1,0 +1,96 @@
+import { z } from 'zod';
+import { create } from 'zustand';
+
+import { sessionEndings, type SessionEnding } from '../api/accessToken';
+import { clearCredentials, loadCredentials, saveCredentials, type Credentials } from '../api/credentials';
+import { createGuest } from '../api/generated';
+import { DEVICE_OWNER } from '../services/storage/deviceStorage';
+import { createStoredValue } from '../services/storage/storedValue';
+import { usePreferencesStore } from './preferencesStore';
+import { loadUserStores, resetUserStores, transferUserData, wipeUserData } from './userStores';
+
+interface SessionState {
+  /** Null until onboarding has created an account. */
+  userId: string | null;
+  /** An account that the server no longer accepts, and whose data is still on this device. */
+  previousUserId: string | null;
+}
+
+export const useSessionStore = create<SessionState>(() => ({ userId: null, previousUserId: null }));
+
+/** The user whose data is on the device. It outlives the credentials, which the keystore can lose. */
+const storedDataOwner = createStoredValue('dataOwner', { version: 1, schema: z.string() });
+
+/** Resumes the saved session, if there is one, without the network. */
+export async function restoreSession(): Promise<void> {
+  const credentials = await loadCredentials();
+  if (credentials) {
+    await loadUserStores(credentials.userId);
+    useSessionStore.setState({ userId: credentials.userId, previousUserId: null });
+  } else {
+    useSessionStore.setState({ userId: null, previousUserId: await storedDataOwner.read(DEVICE_OWNER) });
+  }
+}
+
+/**
+ * Makes `credentials` the current account. The device data of `previous.userId` is carried over
+ * when `previous.transferReason` is given, and is removed either way.
+ */
+export async function startSession(
+  credentials: Credentials,
+  previous?: { userId: string; transferReason?: 'copy' | 'merge' },
+): Promise<void> {
+  const { userId } = credentials;
+  resetUserStores();
+  await saveCredentials(credentials);
+  await loadUserStores(userId);
+  if (previous && previous.userId !== userId) {
+    if (previous.transferReason) {
+      await transferUserData({
+        sourceUserId: previous.userId,
+        targetUserId: userId,
+        reason: previous.transferReason,
+      });
+    }
+    await wipeUserData(previous.userId);
+  }
+  // The failure is shown through `writeFailures`, and the session works without this record.
+  await storedDataOwner.write(DEVICE_OWNER, userId).catch(() => undefined);
+  useSessionStore.setState({ userId, previousUserId: null });
+}
+
+export async function startGuestSession({ copyPreviousData = false } = {}): Promise<void> {
+  const { previousUserId } = useSessionStore.getState();
+  const uiLanguage = usePreferencesStore.getState().interfaceLanguage;
+  const { data: credentials } = await createGuest({ body: { uiLanguage } });
+  await startSession(
+    credentials,
+    previousUserId === null
+      ? undefined
+      : { userId: previousUserId, transferReason: copyPreviousData ? 'copy' : undefined },
+  );
+}
+
+/** Removes the account's tokens and data from this device, and returns to onboarding. */
+export async function wipeSession(userId: string): Promise<void> {
+  resetUserStores();
+  try {
+    await wipeUserData(userId);
+    await storedDataOwner.remove(DEVICE_OWNER);
+  } finally {
+    await clearCredentials();
+    useSessionStore.setState({ userId: null, previousUserId: null });
+  }
+}
+
+async function endSession({ userId, isAccountDeleted }: SessionEnding): Promise<void> {
+  if (isAccountDeleted) {
+    await wipeSession(userId);
+    return;
+  }
+  resetUserStores();
+  await clearCredentials();
+  useSessionStore.setState({ userId: null, previousUserId: userId });
+}
+
+sessionEndings.subscribe((ending) => void endSession(ending));

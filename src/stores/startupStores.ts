@@ -1,0 +1,5 @@
+/**
+ * Stores that register themselves before the first screen: those that work in the background,
+ * and those with a `wipe` or `transfer` step, which must run even if their screen never opened.
+ */
+import './profileStore';
