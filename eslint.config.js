@@ -28,7 +28,15 @@ function restrictLayer(layer, upperLayers) {
 }
 
 module.exports = defineConfig([
-  globalIgnores(['server/', 'dist/', 'android/', 'ios/', 'src/api/generated/', 'test-results/', '**/.expo/']),
+  globalIgnores([
+    'server/',
+    '**/dist/',
+    'android/',
+    'ios/',
+    'src/api/generated/',
+    'test-results/',
+    '**/.expo/',
+  ]),
   expoConfig,
   {
     rules: {

@@ -15,7 +15,7 @@ function createProject(platform) {
   return {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>'],
-    modulePathIgnorePatterns: ['<rootDir>/server/', '<rootDir>/dist/'],
+    modulePathIgnorePatterns: ['<rootDir>/server/', '<rootDir>/dist/', '<rootDir>/dev/dist/'],
     testPathIgnorePatterns: ['/node_modules/', '<rootDir>/e2e/'],
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup.js', '<rootDir>/test/mockNativeModules.ts'],

@@ -1,0 +1,13 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import type { Services } from '../src/services/services';
+import { getDevelopmentApiUrl } from './apiUrl';
+import { DevelopmentApp } from './DevelopmentApp';
+
+const services: Services = {
+  apiUrl: getDevelopmentApiUrl(),
+  crashReporter: { recordError: (error) => console.error(error) },
+};
+
+registerRootComponent(() => createElement(DevelopmentApp, { services }));

@@ -1,0 +1,27 @@
+import path from 'node:path';
+
+import type { LaunchOptions } from '@playwright/test';
+
+import { findChromium } from '../../scripts/prerequisites';
+
+export interface MicrophoneInput {
+  /** The name of a clip in e2e/audio, or the path of a WAV file. */
+  clip: string;
+  isLooped: boolean;
+}
+
+function getAudioCaptureArgument({ clip, isLooped }: MicrophoneInput): string {
+  const wavPath = clip.endsWith('.wav') ? path.resolve(clip) : path.join(__dirname, `../audio/${clip}.wav`);
+  return `--use-file-for-fake-audio-capture=${wavPath}${isLooped ? '' : '%noloop'}`;
+}
+
+/** Chromium plays `microphoneInput` from its start each time the page opens the microphone. */
+export function getLaunchOptions(microphoneInput?: MicrophoneInput): LaunchOptions {
+  return {
+    executablePath: findChromium(),
+    args: [
+      '--use-fake-device-for-media-stream',
+      ...(microphoneInput ? [getAudioCaptureArgument(microphoneInput)] : []),
+    ],
+  };
+}

@@ -1,0 +1,19 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import { lazyScreen } from './lazyScreen';
+import { TabBar } from './TabBar';
+import type { TabParamList } from './types';
+
+const SettingsScreen = lazyScreen(() => import('../screens/Settings/SettingsScreen'), 'SettingsScreen', {
+  isPrefetched: true,
+});
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+export function TabNavigator() {
+  return (
+    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,19 @@
+import type { LinkingOptions } from '@react-navigation/native';
+
+import type { RootStackParamList } from './types';
+
+/** The path of each screen, for maju:// links on phones and for the address bar on the web. */
+export const linking: LinkingOptions<RootStackParamList> = {
+  prefixes: ['maju://'],
+  config: {
+    // A linked screen opens on top of the tabs, so that going back stays in the app.
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        screens: {
+          Settings: 'settings',
+        },
+      },
+    },
+  },
+};
