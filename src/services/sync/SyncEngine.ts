@@ -1,3 +1,4 @@
+import { createSerialQueue } from '../../utils/createSerialQueue';
 import { applyChange } from './changes';
 import type { Batch, Change } from './changes';
 import { Outbox } from './Outbox';
@@ -24,7 +25,7 @@ export class SyncEngine {
   private readonly replica: Replica;
   /** The server's answers to the pushed batches that wait for a pull, by batch id. */
   private readonly pushResults = new Map<string, Refusal[]>();
-  private lastTask: Promise<unknown> = Promise.resolve();
+  private readonly enqueue = createSerialQueue();
   private isLoaded = false;
   private isClosed = false;
 
@@ -95,10 +96,9 @@ export class SyncEngine {
     await this.runTask(() => this.replica.compactPartitions());
   }
 
-  /** Rejects every later call, and resolves when nothing more will be written to the storage. */
-  async close(): Promise<void> {
+  /** Rejects every later call, so that a running `synchronize` sends nothing with another user's token. */
+  close(): void {
     this.isClosed = true;
-    await this.lastTask;
   }
 
   private findUnsentBatch(): Promise<Batch | undefined> {
@@ -109,7 +109,7 @@ export class SyncEngine {
 
   /** Returns whether another page follows. */
   private async pullPage(): Promise<boolean> {
-    const { cursor } = this.replica;
+    const cursor = await this.runTask(async () => this.replica.cursor);
     const page = await this.transport.pullPage(cursor);
     return this.runTask(async () => {
       if (this.replica.cursor !== cursor) {
@@ -167,7 +167,7 @@ export class SyncEngine {
 
   /** Runs the tasks that use the storage one at a time, in call order. */
   private runTask<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = this.lastTask.then(async () => {
+    return this.enqueue(async () => {
       if (this.isClosed) {
         throw new Error('The sync engine is closed.');
       }
@@ -178,8 +178,5 @@ export class SyncEngine {
       }
       return task();
     });
-    // The caller receives the rejection through `result`; the next task runs regardless.
-    this.lastTask = result.catch(() => {});
-    return result;
   }
 }

@@ -24,7 +24,6 @@ export type SyncStorage = {
   listKeys(prefix: string): Promise<string[]>;
   /** Returns undefined for a value that is missing or fails `schema`. */
   readValue<Value>(key: string, schema: z.ZodType<Value>): Promise<Value | undefined>;
-  /** Writes all of `entries` or none. */
   writeValues(entries: [key: string, value: unknown][]): Promise<void>;
   removeValues(keys: string[]): Promise<void>;
 };
