@@ -5,11 +5,13 @@ from typing import Any
 from maju.accounts.router import router as accounts_router
 from maju.files.content_router import router as file_content_router
 from maju.health.router import router as health_router
+from maju.sync.router import router as sync_router
 
 ROUTERS = [
     accounts_router,
     file_content_router,
     health_router,
+    sync_router,
 ]
 
 # Schema name to type. OpenAPI has no sockets, so these are exported for the app's generated types.

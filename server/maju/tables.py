@@ -1,9 +1,13 @@
 """Imports every model, so that metadata describes the whole schema."""
 
 import maju.accounts.models
+import maju.conversations.models
 import maju.files.models
+import maju.glossaries.models
 import maju.health.models
 import maju.limits.models
+import maju.memories.models
+import maju.sync.models
 from maju.database import Base
 
 __all__ = ["maju", "metadata"]

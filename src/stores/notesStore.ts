@@ -7,7 +7,10 @@ import { createChanges, type Change } from '../services/sync/changes';
 import type { Conversation, Utterance } from '../services/sync/records';
 import { commitChanges, deleteRecords, updateRecord } from './syncStore';
 
-export type NewUtterance = Pick<Utterance, 'sourceLang' | 'text' | 'translations' | 'startedAt' | 'durationMs'>;
+export type NewUtterance = Pick<
+  Utterance,
+  'sourceLang' | 'text' | 'translations' | 'startedAt' | 'durationMs'
+>;
 
 export type NewConversation = {
   mode: 'onePhone' | 'simultaneous';
@@ -19,20 +22,23 @@ export type NewConversation = {
 };
 
 /** Stores the conversation on the device, requests its summary, and returns its id. Works offline. */
-export async function saveConversation({ mode, languages, title, utterances }: NewConversation): Promise<string> {
+export async function saveConversation({
+  mode,
+  languages,
+  title,
+  utterances,
+}: NewConversation): Promise<string> {
   const id = randomUUID();
-  const lines = utterances.map(
-    ({ sourceLang, text, translations, startedAt, durationMs }): Utterance => ({
-      id: randomUUID(),
-      conversationId: id,
-      speakerName: null,
-      sourceLang,
-      text,
-      translations,
-      startedAt,
-      durationMs: Math.round(durationMs),
-    }),
-  );
+  const lines = utterances.map(({ sourceLang, text, translations, startedAt, durationMs }): Utterance => ({
+    id: randomUUID(),
+    conversationId: id,
+    speakerName: null,
+    sourceLang,
+    text,
+    translations,
+    startedAt,
+    durationMs: Math.round(durationMs),
+  }));
   const conversation: Conversation = {
     id,
     mode,

@@ -63,7 +63,10 @@ export function useRecords<Name extends CollectionName>(collection: Name, parent
   return useSyncStore((state) => selectRecords(state, collection, parentId));
 }
 
-export async function loadRecords<Name extends CollectionName>(collection: Name, parentId: string | null = null) {
+export async function loadRecords<Name extends CollectionName>(
+  collection: Name,
+  parentId: string | null = null,
+) {
   return (await getEngine().loadRecords({ collection, parentId })) as readonly RecordOf<Name>[];
 }
 
@@ -127,7 +130,9 @@ export function getUnsyncedTerms(): Term[] {
     .flatMap((glossary) => {
       const batches = state.batches.filter(({ parentId }) => parentId === glossary.id);
       const ids = new Set(batches.flatMap(({ records }) => records.map(({ id }) => id)));
-      return ids.size === 0 ? [] : (selectRecords(state, 'terms', glossary.id)?.filter(({ id }) => ids.has(id)) ?? []);
+      return ids.size === 0
+        ? []
+        : (selectRecords(state, 'terms', glossary.id)?.filter(({ id }) => ids.has(id)) ?? []);
     })
     .slice(-MAX_UNSYNCED_TERM_COUNT);
 }
@@ -140,7 +145,9 @@ function getPollIntervalMs(): number {
 
 function canSynchronize(): boolean {
   const hasUnsentChanges = useSyncStore.getState().batches.some(({ refusalCode }) => refusalCode === null);
-  return useConnectivityStore.getState().isOnline && (AppState.currentState !== 'background' || hasUnsentChanges);
+  return (
+    useConnectivityStore.getState().isOnline && (AppState.currentState !== 'background' || hasUnsentChanges)
+  );
 }
 
 function startSync(userId: string): void {
@@ -151,7 +158,11 @@ function startSync(userId: string): void {
     }
   });
   useSyncStore.setState({ engine });
-  scheduler = new SyncScheduler({ synchronize: () => engine.synchronize(), canRun: canSynchronize, getPollIntervalMs });
+  scheduler = new SyncScheduler({
+    synchronize: () => engine.synchronize(),
+    canRun: canSynchronize,
+    getPollIntervalMs,
+  });
 
   const unsubscribe = subscribeToReconnection(synchronize);
   const subscription = AppState.addEventListener('change', (status) => status === 'active' && synchronize());

@@ -1,11 +1,9 @@
 """A memory's date. It is one value, so that edits from two devices cannot combine into February 31."""
 
 from calendar import monthrange
-from typing import Any, Literal, Self
+from typing import Literal, Self
 
 from pydantic import ConfigDict, Field, model_validator
-from sqlalchemy import Dialect, TypeDecorator
-from sqlalchemy.dialects.postgresql import JSONB
 
 from maju.schemas import ApiModel
 
@@ -35,14 +33,3 @@ class MemoryDate(ApiModel):
         if is_solar and self.is_leap_month:
             raise ValueError("is_leap_month needs a lunar calendar")
         return self
-
-
-class MemoryDateType(TypeDecorator[MemoryDate]):
-    impl = JSONB(none_as_null=True)
-    cache_ok = True
-
-    def process_bind_param(self, value: MemoryDate | None, dialect: Dialect) -> dict[str, Any] | None:
-        return None if value is None else value.model_dump()
-
-    def process_result_value(self, value: Any, dialect: Dialect) -> MemoryDate | None:
-        return None if value is None else MemoryDate.model_validate(value)

@@ -7,12 +7,11 @@ from uuid import UUID
 from pydantic import ValidationError
 from pydantic.alias_generators import to_snake
 from sqlalchemy import func, select
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from maju.sync.collections import COLLECTIONS, Collection
 from maju.sync.models import PushReceipt, Tombstone
-from maju.sync.records import allocate_versions, delete_records, increment_revisions, lock_records, save_records
+from maju.sync.records import delete_records, lock_records, save_records
 from maju.sync.schemas import ChangeBatch, Refusal
 
 FieldsById = dict[UUID, dict[str, Any]]
@@ -27,7 +26,9 @@ async def apply_batch(session: AsyncSession, user_id: UUID, batch: ChangeBatch) 
         stored_codes = {str(record_id): code for record_id, code in refusal_codes.items()}
         receipt = PushReceipt(user_id=user_id, batch_id=batch.id, refusal_codes=stored_codes)
         session.add(receipt)
-    return [Refusal(record_id=UUID(record_id), code=code) for record_id, code in receipt.refusal_codes.items()]
+    return [
+        Refusal(record_id=UUID(record_id), code=code) for record_id, code in receipt.refusal_codes.items()
+    ]
 
 
 async def apply_changes(session: AsyncSession, user_id: UUID, batch: ChangeBatch) -> RefusalCodes:
@@ -51,13 +52,12 @@ async def find_deleted_ids(session: AsyncSession, user_id: UUID, ids: Iterable[U
     return set(await session.scalars(query))
 
 
-async def find_owned_ids(
-    session: AsyncSession, collection: Collection, user_id: UUID, ids: Iterable[UUID]
-) -> set[UUID]:
+async def find_owner_ids(
+    session: AsyncSession, collection: Collection, ids: Iterable[UUID]
+) -> dict[UUID, UUID | None]:
     model = collection.model
-    # Comparing the owner here keeps the planner on the primary key while a fresh import has no statistics.
     rows = await session.execute(select(model.id, collection.owner_column).where(model.id.in_(ids)))
-    return {record_id for record_id, owner_id in rows if owner_id == user_id}
+    return dict(rows.all())
 
 
 async def create_records(
@@ -67,42 +67,33 @@ async def create_records(
     parent_id: UUID | None,
     fields_by_id: FieldsById,
 ) -> RefusalCodes:
-    existing_ids = await find_owned_ids(session, collection, user_id, fields_by_id)
-    refusal_codes: RefusalCodes = {}
-    rows = []
-    for record_id, fields in fields_by_id.items():
-        if record_id not in existing_ids:
-            try:
-                rows.append({**vars(collection.fields_schema.model_validate(fields)), "id": record_id})
-            except ValidationError:
-                refusal_codes[record_id] = "invalid_input"
-
+    parent = collection.parent
     common_values = {collection.owner_column.key: user_id}
-    if parent_id and (parent := collection.parent):
-        if not await find_owned_ids(session, parent.collection, user_id, [parent_id]):
+    if parent and parent_id:
+        if await find_owner_ids(session, parent.collection, [parent_id]) != {parent_id: user_id}:
             return dict.fromkeys(fields_by_id, "not_found")
+        common_values[parent.id_column.key] = parent_id
+
+    owner_ids = await find_owner_ids(session, collection, fields_by_id)
+    refusal_codes = {record_id: "not_found" for record_id in owner_ids if owner_ids[record_id] != user_id}
+    records = []
+    for record_id, fields in fields_by_id.items():
+        if record_id in owner_ids:
+            continue
+        try:
+            valid_fields = collection.fields_schema.model_validate(fields)
+        except ValidationError:
+            refusal_codes[record_id] = "invalid_input"
+        else:
+            records.append(collection.model(id=record_id, **common_values, **vars(valid_fields)))
+
+    if parent:
         child_count = await session.scalar(select(func.count()).where(parent.id_column == parent_id)) or 0
         free_count = max(0, parent.max_child_count - child_count)
-        refusal_codes |= {row["id"]: parent.limit_code for row in rows[free_count:]}
-        rows = rows[:free_count]
-        common_values[parent.id_column.key] = parent_id
-        await increment_revisions(session, collection, [parent_id])
-
-    inserted_ids = await insert_rows(session, collection, user_id, [row | common_values for row in rows])
-    # An id that was not inserted belongs to another user.
-    return refusal_codes | {row["id"]: "not_found" for row in rows if row["id"] not in inserted_ids}
-
-
-async def insert_rows(
-    session: AsyncSession, collection: Collection, user_id: UUID, rows: list[dict[str, Any]]
-) -> set[UUID]:
-    if not rows:
-        return set()
-    versions = await allocate_versions(session, user_id, len(rows))
-    versioned_rows = [row | {"sync_version": version} for row, version in zip(rows, versions, strict=True)]
-    statement = insert(collection.model).on_conflict_do_nothing().returning(collection.model.id)
-    # Without render_nulls, each change between null and non-null values would start a new statement.
-    return set(await session.scalars(statement.execution_options(render_nulls=True), versioned_rows))
+        refusal_codes |= {record.id: parent.limit_code for record in records[free_count:]}
+        records = records[:free_count]
+    await save_records(session, user_id, records)
+    return refusal_codes
 
 
 async def update_records(

@@ -73,17 +73,23 @@ async def delete_records(
         await increment_revisions(session, collection, {tombstone["parent_id"] for tombstone in tombstones})
 
 
-async def increment_revisions(session: AsyncSession, collection: Collection, parent_ids: Iterable[UUID]) -> None:
+async def increment_revisions(
+    session: AsyncSession, collection: Collection, parent_ids: Iterable[UUID]
+) -> None:
     parent = collection.parent
     if parent and parent.revision_column and (ids := list(parent_ids)):
         model = parent.collection.model
         await session.execute(
-            update(model).where(model.id.in_(ids)).values({parent.revision_column: parent.revision_column + 1})
+            update(model)
+            .where(model.id.in_(ids))
+            .values({parent.revision_column: parent.revision_column + 1})
         )
 
 
 def select_deleted_source_ids(collection: Collection, user_id: UUID) -> Select[tuple[UUID | None]]:
     """Select the source_column values of the user's deleted records, without nulls."""
     return select(Tombstone.source_id).where(
-        Tombstone.user_id == user_id, Tombstone.collection == collection.name, Tombstone.source_id.is_not(None)
+        Tombstone.user_id == user_id,
+        Tombstone.collection == collection.name,
+        Tombstone.source_id.is_not(None),
     )

@@ -2,6 +2,7 @@
 
 import sqlalchemy as sa
 from alembic import op
+from sqlalchemy.dialects import postgresql
 
 revision = "0001"
 down_revision = None
@@ -33,6 +34,92 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
     )
     op.create_table(
+        "conversations",
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("room_id", sa.Uuid(), nullable=True),
+        sa.Column("mode", sa.Text(), nullable=False),
+        sa.Column("languages", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("summary", sa.Text(), nullable=True),
+        sa.Column("action_items", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("summary_state", sa.Text(), nullable=False),
+        sa.Column("summary_language", sa.String(length=3), nullable=False),
+        sa.Column("summary_lease_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("summary_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("utterance_count", sa.Integer(), nullable=False),
+        sa.Column("duration_ms", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sync_version", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_conversations_owner_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_conversations")),
+        sa.UniqueConstraint("room_id", name=op.f("uq_conversations_room_id")),
+    )
+    op.create_index(
+        op.f("ix_conversations_owner_id_sync_version"),
+        "conversations",
+        ["owner_id", "sync_version"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_conversations_summary_lease_expires_at"),
+        "conversations",
+        ["summary_lease_expires_at"],
+        unique=False,
+        postgresql_where=sa.text("summary_state = 'pending'"),
+    )
+    op.create_table(
+        "glossaries",
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("terms_revision", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sync_version", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_glossaries_owner_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_glossaries")),
+    )
+    op.create_index(
+        op.f("ix_glossaries_owner_id_sync_version"), "glossaries", ["owner_id", "sync_version"], unique=False
+    )
+    op.create_table(
+        "memories",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("date", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True),
+        sa.Column("recurring", sa.Boolean(), nullable=False),
+        sa.Column("occasion", sa.Text(), nullable=False),
+        sa.Column("source", sa.Text(), nullable=False),
+        sa.Column("source_message_id", sa.Uuid(), nullable=True),
+        sa.Column("is_edited", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sync_version", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_memories_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_memories")),
+    )
+    op.create_index(
+        op.f("ix_memories_user_id_sync_version"), "memories", ["user_id", "sync_version"], unique=False
+    )
+    op.create_table(
+        "push_receipts",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("batch_id", sa.Uuid(), nullable=False),
+        sa.Column("refusal_codes", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_push_receipts_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "batch_id", name=op.f("pk_push_receipts")),
+    )
+    op.create_table(
         "refresh_tokens",
         sa.Column("token_hash", sa.Text(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=True),
@@ -56,11 +143,103 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_stored_files")),
     )
     op.create_index(op.f("ix_stored_files_owner_id"), "stored_files", ["owner_id"], unique=False)
+    op.create_table(
+        "sync_counters",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("last_version", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_sync_counters_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_sync_counters")),
+    )
+    op.create_table(
+        "tombstones",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("record_id", sa.Uuid(), nullable=False),
+        sa.Column("collection", sa.Text(), nullable=False),
+        sa.Column("parent_id", sa.Uuid(), nullable=True),
+        sa.Column("source_id", sa.Uuid(), nullable=True),
+        sa.Column("sync_version", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_tombstones_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "record_id", name=op.f("pk_tombstones")),
+    )
+    op.create_index(op.f("ix_tombstones_source_id"), "tombstones", ["source_id"], unique=False)
+    op.create_index(
+        op.f("ix_tombstones_user_id_sync_version"), "tombstones", ["user_id", "sync_version"], unique=False
+    )
+    op.create_table(
+        "terms",
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("glossary_id", sa.Uuid(), nullable=False),
+        sa.Column("source_lang", sa.String(length=3), nullable=False),
+        sa.Column("source_text", sa.Text(), nullable=False),
+        sa.Column("target_lang", sa.String(length=3), nullable=False),
+        sa.Column("target_text", sa.Text(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sync_version", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["glossary_id"], ["glossaries.id"], name=op.f("fk_terms_glossary_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_terms_owner_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_terms")),
+    )
+    op.create_index(op.f("ix_terms_glossary_id"), "terms", ["glossary_id"], unique=False)
+    op.create_index(
+        op.f("ix_terms_owner_id_sync_version"), "terms", ["owner_id", "sync_version"], unique=False
+    )
+    op.create_table(
+        "utterances",
+        sa.Column("room_id", sa.Uuid(), nullable=True),
+        sa.Column("conversation_id", sa.Uuid(), nullable=True),
+        sa.Column("owner_id", sa.Uuid(), nullable=True),
+        sa.Column("speaker_id", sa.Uuid(), nullable=True),
+        sa.Column("speaker_name", sa.Text(), nullable=True),
+        sa.Column("source_lang", sa.String(length=3), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("translations", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("duration_ms", sa.Integer(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sync_version", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_utterances_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_utterances_owner_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["speaker_id"], ["users.id"], name=op.f("fk_utterances_speaker_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_utterances")),
+    )
+    op.create_index(op.f("ix_utterances_conversation_id"), "utterances", ["conversation_id"], unique=False)
+    op.create_index(
+        op.f("ix_utterances_owner_id_sync_version"), "utterances", ["owner_id", "sync_version"], unique=False
+    )
+    op.create_index(op.f("ix_utterances_room_id"), "utterances", ["room_id"], unique=False)
+    op.create_index(op.f("ix_utterances_speaker_id"), "utterances", ["speaker_id"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_table("utterances")
+    op.drop_table("terms")
+    op.drop_table("tombstones")
+    op.drop_table("sync_counters")
     op.drop_table("stored_files")
     op.drop_table("refresh_tokens")
+    op.drop_table("push_receipts")
+    op.drop_table("memories")
+    op.drop_table("glossaries")
+    op.drop_table("conversations")
     op.drop_table("users")
     op.drop_table("scheduler_runs")
     op.drop_table("rate_windows")

@@ -22,7 +22,14 @@ def build_memory(**fields):
 
 def build_conversation(**fields):
     content = {"mode": "onePhone", "languages": ["en", "ko"], "title": "Inspection", "summaryLanguage": "en"}
-    return {"id": str(uuid4()), **content, "utteranceCount": 0, "durationMs": 0, "createdAt": CREATED_AT, **fields}
+    return {
+        "id": str(uuid4()),
+        **content,
+        "utteranceCount": 0,
+        "durationMs": 0,
+        "createdAt": CREATED_AT,
+        **fields,
+    }
 
 
 def build_utterance(**fields):

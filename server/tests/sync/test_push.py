@@ -8,7 +8,14 @@ from maju.glossaries.schemas import MAX_TERMS_PER_GLOSSARY
 from maju.memories.models import Memory
 from maju.sync.collections import MEMORIES
 from maju.sync.records import select_deleted_source_ids
-from tests.support.sync import build_glossary, build_memory, build_term, create_record, pull_changes, push_batch
+from tests.support.sync import (
+    build_glossary,
+    build_memory,
+    build_term,
+    create_record,
+    pull_changes,
+    push_batch,
+)
 
 
 @pytest.fixture
@@ -17,7 +24,9 @@ async def glossary(user):
 
 
 async def update_glossary(user, glossary, batch_id=None, **fields):
-    return await push_batch(user, "glossaries", "update", [{"id": glossary["id"], **fields}], batch_id=batch_id)
+    return await push_batch(
+        user, "glossaries", "update", [{"id": glossary["id"], **fields}], batch_id=batch_id
+    )
 
 
 async def test_a_created_record_is_pulled(user, glossary):
@@ -73,11 +82,14 @@ async def test_deleting_a_glossary_leaves_one_tombstone_and_no_terms(user, gloss
 
     changes = await pull_changes(user)
     assert changes["terms"] == []
-    assert changes["tombstones"] == [{"collection": "glossaries", "recordId": glossary["id"], "parentId": None}]
+    assert changes["tombstones"] == [
+        {"collection": "glossaries", "recordId": glossary["id"], "parentId": None}
+    ]
 
 
 @pytest.mark.parametrize(
-    "fields", [{"sourceText": ""}, {"note": "a\x00"}, {"targetLang": "xx"}, {"createdAt": "0001-01-01T00:00+09:00"}]
+    "fields",
+    [{"sourceText": ""}, {"note": "a\x00"}, {"targetLang": "xx"}, {"createdAt": "0001-01-01T00:00+09:00"}],
 )
 async def test_an_invalid_record_is_refused_alone(user, glossary, fields):
     invalid_term, valid_term = build_term(**fields), build_term()

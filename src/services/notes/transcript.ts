@@ -15,7 +15,10 @@ export function sortUtterances(utterances: readonly Utterance[]): Utterance[] {
 export type LocalizedText = { text: string; language: LanguageCode };
 
 /** Returns the line in `language`, or the original while that translation is missing. */
-export function getLineText({ text, sourceLang, translations }: Utterance, language: LanguageCode): LocalizedText {
+export function getLineText(
+  { text, sourceLang, translations }: Utterance,
+  language: LanguageCode,
+): LocalizedText {
   const translation = sourceLang === language ? undefined : translations[language];
   return translation ? { text: translation, language } : { text, language: sourceLang };
 }
@@ -35,7 +38,9 @@ export function getCounterpartText(
 export function getTranscriptDurationMs(utterances: readonly Utterance[]): number {
   const first = utterances.at(0);
   const last = utterances.at(-1);
-  return first && last ? Math.max(0, Date.parse(last.startedAt) + last.durationMs - Date.parse(first.startedAt)) : 0;
+  return first && last
+    ? Math.max(0, Date.parse(last.startedAt) + last.durationMs - Date.parse(first.startedAt))
+    : 0;
 }
 
 export function createDefaultTitle(utterances: readonly Utterance[], language: LanguageCode): string {
@@ -45,5 +50,8 @@ export function createDefaultTitle(utterances: readonly Utterance[], language: L
     return characters.join('');
   }
   // Drops a word that the cut has split, in scripts that separate words.
-  return `${characters.slice(0, DEFAULT_TITLE_LENGTH).join('').replace(/ \S{0,15}$/, '')}…`;
+  return `${characters
+    .slice(0, DEFAULT_TITLE_LENGTH)
+    .join('')
+    .replace(/ \S{0,15}$/, '')}…`;
 }

@@ -12,7 +12,12 @@ async function createLines(memory: Memory) {
 
 test('a solar date repeats yearly with alarms at 09:00 on the day before and on the day', async () => {
   expect(await createLines(buildDateMemory())).toEqual(
-    expect.arrayContaining(['DTSTART;VALUE=DATE:20270503', 'RRULE:FREQ=YEARLY', 'TRIGGER:-PT15H', 'TRIGGER:PT9H']),
+    expect.arrayContaining([
+      'DTSTART;VALUE=DATE:20270503',
+      'RRULE:FREQ=YEARLY',
+      'TRIGGER:-PT15H',
+      'TRIGGER:PT9H',
+    ]),
   );
 });
 

@@ -16,9 +16,17 @@ type CalendarFileInput = { memories: readonly Memory[]; calendars: Calendars; to
 export function createCalendarFile({ memories, calendars, today, now }: CalendarFileInput): string {
   const events = memories.filter(isDateMemory).flatMap((memory) => {
     const maxCount = memory.date.calendar === 'solar' ? 1 : LUNAR_YEAR_COUNT;
-    return listOccurrences(memory, today, calendars, maxCount).flatMap((day) => createEvent(memory, day, now));
+    return listOccurrences(memory, today, calendars, maxCount).flatMap((day) =>
+      createEvent(memory, day, now),
+    );
   });
-  const lines = ['BEGIN:VCALENDAR', 'VERSION:2.0', 'PRODID:-//Maju//Reminders//EN', ...events, 'END:VCALENDAR'];
+  const lines = [
+    'BEGIN:VCALENDAR',
+    'VERSION:2.0',
+    'PRODID:-//Maju//Reminders//EN',
+    ...events,
+    'END:VCALENDAR',
+  ];
   return lines.map((line) => `${foldLine(line)}\r\n`).join('');
 }
 

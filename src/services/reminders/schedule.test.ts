@@ -29,9 +29,15 @@ test('the day before says tomorrow and the day itself says today', () => {
 });
 
 test('both reminders stay at 09:00 across a daylight saving transition', () => {
-  const timestamps = getTimestamps([buildDateMemory({ month: 3, day: 14 })], undefined, 'America/Los_Angeles');
+  const timestamps = getTimestamps(
+    [buildDateMemory({ month: 3, day: 14 })],
+    undefined,
+    'America/Los_Angeles',
+  );
 
-  expect(timestamps.slice(0, 2)).toEqual(['2027-03-13T09:00-08:00', '2027-03-14T09:00-07:00'].map(Date.parse));
+  expect(timestamps.slice(0, 2)).toEqual(
+    ['2027-03-13T09:00-08:00', '2027-03-14T09:00-07:00'].map(Date.parse),
+  );
 });
 
 test('a date saved at 14:00 on its day is scheduled for next year', () => {

@@ -12,7 +12,11 @@ const FRAGMENT_RECORD_COUNT = 10;
 const MAX_FRAGMENT_COUNT = 40;
 
 type Segment = { records: RecordFields[]; deletedIds: string[] };
-type LoadedPartition = { recordsById: Map<string, RecordFields>; fragmentCount: number; hasDeletions: boolean };
+type LoadedPartition = {
+  recordsById: Map<string, RecordFields>;
+  fragmentCount: number;
+  hasDeletions: boolean;
+};
 
 /**
  * The device's copy of the server's records, as of `cursor`.
@@ -59,7 +63,10 @@ export class Replica {
   async applyPage(page: PullPage): Promise<Partition[]> {
     const segments = createSegments(page);
     await this.storage.writeValues(
-      segments.map(([partition, segment]) => [createSegmentKey(getPartitionKey(partition), page.cursor), segment]),
+      segments.map(([partition, segment]) => [
+        createSegmentKey(getPartitionKey(partition), page.cursor),
+        segment,
+      ]),
     );
     for (const [partition, segment] of segments) {
       const loaded = this.partitions.get(getPartitionKey(partition));

@@ -125,7 +125,11 @@ export class SyncEngine {
 
   private async applyPage(page: PullPage): Promise<void> {
     for (const { recordId, ...partition } of page.tombstones) {
-      await this.outbox.dropDeletedRecords({ ...partition, operation: 'delete', records: [{ id: recordId }] });
+      await this.outbox.dropDeletedRecords({
+        ...partition,
+        operation: 'delete',
+        records: [{ id: recordId }],
+      });
     }
     this.publishSnapshot(await this.replica.applyPage(page));
   }
@@ -150,7 +154,9 @@ export class SyncEngine {
 
   private publishSnapshot(changedPartitions: readonly Partition[]): void {
     const recordsByPartition = { ...this.snapshot.recordsByPartition };
-    const partitionsByKey = new Map(changedPartitions.map((partition) => [getPartitionKey(partition), partition]));
+    const partitionsByKey = new Map(
+      changedPartitions.map((partition) => [getPartitionKey(partition), partition]),
+    );
     for (const [key, partition] of partitionsByKey) {
       const serverRecords = this.replica.getRecords(partition);
       if (serverRecords) {

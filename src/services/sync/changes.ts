@@ -70,7 +70,10 @@ export function splitIntoChunks<Item>(items: readonly Item[]): Item[][] {
   for (const item of items) {
     // One UTF-16 code unit takes at most 3 bytes in UTF-8.
     const itemBytes = JSON.stringify(item).length * 3;
-    if (chunk.length > 0 && (chunk.length === MAX_CHUNK_RECORD_COUNT || chunkBytes + itemBytes > MAX_CHUNK_BYTES)) {
+    if (
+      chunk.length > 0 &&
+      (chunk.length === MAX_CHUNK_RECORD_COUNT || chunkBytes + itemBytes > MAX_CHUNK_BYTES)
+    ) {
       chunks.push(chunk);
       chunk = [];
       chunkBytes = 0;
