@@ -2,13 +2,16 @@ import { SAMPLE_RATE, toSampleCount } from '../../src/services/audio/pcm';
 import type { Clip } from '../../src/services/audio/types';
 
 const TONE_FREQUENCY_HZ = 500;
+const SYLLABLE_RATE_HZ = 3;
 
-/** Returns a tone, which the fake detector scores as speech. */
-export function createSpeech(durationMs: number, levelDb = -26): Float32Array {
-  const amplitude = Math.SQRT2 * 10 ** (levelDb / 20);
-  return new Float32Array(toSampleCount(durationMs)).map(
-    (_, index) => amplitude * Math.sin((2 * Math.PI * TONE_FREQUENCY_HZ * index) / SAMPLE_RATE),
-  );
+/** Returns a tone whose level rises and falls like syllables. The fake detector scores it as speech. */
+export function createSpeech(durationMs: number, peakLevelDb = -22): Float32Array {
+  const amplitude = Math.SQRT2 * 10 ** (peakLevelDb / 20);
+  return new Float32Array(toSampleCount(durationMs)).map((_, index) => {
+    const phase = (2 * Math.PI * index) / SAMPLE_RATE;
+    const envelope = 0.55 - 0.45 * Math.cos(phase * SYLLABLE_RATE_HZ);
+    return amplitude * envelope * Math.sin(phase * TONE_FREQUENCY_HZ);
+  });
 }
 
 export function createSilence(durationMs: number): Float32Array {
