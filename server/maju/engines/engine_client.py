@@ -1,0 +1,106 @@
+"""HTTP access to one engine endpoint, with its concurrency limit, timeout and retries."""
+
+import asyncio
+from collections.abc import AsyncGenerator, Iterator, Mapping
+from contextlib import aclosing, contextmanager
+from typing import Any, TypeVar
+
+import httpx
+from pydantic import BaseModel, SecretStr, ValidationError
+
+from maju.engines.concurrency import ConcurrencyLimiter, Priority, limit_duration
+from maju.engines.errors import EngineError, EngineTimeoutError
+
+ENGINE_TIMEOUT_SECONDS = 15
+RETRY_STATUS_CODES = (429, 503)
+INITIAL_RETRY_DELAY_SECONDS = 0.1
+MAX_RETRY_DELAY_SECONDS = 2
+
+ModelType = TypeVar("ModelType", bound=BaseModel)
+
+
+def resolve_endpoint_url(url: str, default_path: str) -> str:
+    """Complete a server address or an OpenAI-style base (/v1) with default_path; keep any other path."""
+    parsed_url = httpx.URL(url)
+    base_path = parsed_url.path.rstrip("/")
+    if base_path and not base_path.endswith("/v1"):
+        return url
+    return str(parsed_url.copy_with(path=base_path.removesuffix("/v1") + default_path))
+
+
+def parse_engine_json(data: bytes | str, model: type[ModelType]) -> ModelType:
+    try:
+        return model.model_validate_json(data)
+    except ValidationError as error:
+        raise EngineError(f"engine response is not a valid {model.__name__}") from error
+
+
+@contextmanager
+def convert_http_errors() -> Iterator[None]:
+    try:
+        yield
+    except httpx.TimeoutException as error:
+        raise EngineTimeoutError("engine connection timed out") from error
+    except httpx.HTTPError as error:
+        raise EngineError(f"engine connection failed with {type(error).__name__}") from error
+
+
+class EngineClient:
+    def __init__(
+        self,
+        url: str,
+        concurrency: int,
+        api_key: SecretStr | None = None,
+        transport: httpx.AsyncBaseTransport | None = None,
+    ) -> None:
+        self._url = url
+        self._limiter = ConcurrencyLimiter(concurrency)
+        headers = {"Authorization": f"Bearer {api_key.get_secret_value()}"} if api_key else {}
+        # Engines are on the operator's own network, so proxy variables must not apply.
+        self._http_client = httpx.AsyncClient(headers=headers, transport=transport, trust_env=False)
+
+    async def post_json(
+        self, body: Mapping[str, Any], priority: Priority, timeout_seconds: float = ENGINE_TIMEOUT_SECONDS
+    ) -> bytes:
+        request = self._http_client.build_request("POST", self._url, json=body, timeout=timeout_seconds)
+        return await self._fetch_body(request, priority, timeout_seconds)
+
+    async def post_wav(self, wav: bytes, fields: Mapping[str, str], priority: Priority) -> bytes:
+        files = {"file": ("audio.wav", wav, "audio/wav")}
+        request = self._http_client.build_request(
+            "POST", self._url, data=fields, files=files, timeout=ENGINE_TIMEOUT_SECONDS
+        )
+        return await self._fetch_body(request, priority, ENGINE_TIMEOUT_SECONDS)
+
+    async def stream_lines(
+        self, body: Mapping[str, Any], priority: Priority, timeout_seconds: float
+    ) -> AsyncGenerator[str, None]:
+        """timeout_seconds applies to the response's start and to each later read."""
+        request = self._http_client.build_request("POST", self._url, json=body, timeout=timeout_seconds)
+        with convert_http_errors():
+            async with self._limiter.acquire_slot(priority, timeout_seconds):
+                async with limit_duration(timeout_seconds):
+                    response = await self._send_with_retries(request)
+                async with aclosing(response):
+                    async for line in response.aiter_lines():
+                        yield line
+
+    async def _fetch_body(self, request: httpx.Request, priority: Priority, timeout_seconds: float) -> bytes:
+        with convert_http_errors():
+            async with self._limiter.acquire_slot(priority, timeout_seconds), limit_duration(timeout_seconds):
+                async with aclosing(await self._send_with_retries(request)) as response:
+                    return await response.aread()
+
+    async def _send_with_retries(self, request: httpx.Request) -> httpx.Response:
+        """Retry while the engine is loading or its queue is full. The caller bounds the duration."""
+        delay_seconds = INITIAL_RETRY_DELAY_SECONDS
+        while True:
+            response = await self._http_client.send(request, stream=True)
+            if response.is_success:
+                return response
+            await response.aclose()
+            if response.status_code not in RETRY_STATUS_CODES:
+                # The body is omitted because it can quote user text.
+                raise EngineError(f"engine returned HTTP {response.status_code}")
+            await asyncio.sleep(delay_seconds)
+            delay_seconds = min(delay_seconds * 2, MAX_RETRY_DELAY_SECONDS)
