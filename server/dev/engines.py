@@ -3,14 +3,29 @@
 from dataclasses import fields
 
 from dev.fakes.behavior import FakeControls
+from dev.fakes.speech_to_text import FakeSpeechToText
+from dev.fakes.text_to_speech import FakeTextToSpeech
+from dev.fakes.translator import FakeTranslator
+from maju.engines.chat_translator import ChatTranslator
 from maju.engines.container import Engines
+from maju.engines.interpretation_factory import (
+    create_chat_client,
+    create_speech_to_text,
+    create_text_to_speech,
+)
 from maju.settings import Settings
 
 
 def create_development_engines(settings: Settings) -> Engines:
     controls = FakeControls(settings.storage_directory)
-    del controls
-    return Engines()
+    chat_client = create_chat_client(settings) if settings.llm_url else None
+    # Real translations are worth hearing, so espeak-ng speaks them even without TTS_URL.
+    has_real_speech = settings.tts_url or settings.llm_url
+    return Engines(
+        speech_to_text=create_speech_to_text(settings) if settings.stt_url else FakeSpeechToText(controls),
+        translator=ChatTranslator(chat_client) if chat_client else FakeTranslator(controls),
+        text_to_speech=create_text_to_speech(settings) if has_real_speech else FakeTextToSpeech(controls),
+    )
 
 
 def list_fake_names(engines: Engines) -> list[str]:

@@ -4,8 +4,10 @@ from fastapi import APIRouter
 
 from dev.engines import list_fake_names
 from dev.fakes.behavior import FakeBehavior, FakeControls
+from dev.fakes.speech_to_text import FakeSpeechToText
 from maju.accounts.dependencies import CurrentUser
 from maju.context import Context
+from maju.engines.speech_to_text import Transcript
 from maju.errors import NotFoundError
 from maju.schemas import ApiModel
 
@@ -14,6 +16,10 @@ router = APIRouter(prefix="/dev")
 
 class EngineReport(ApiModel):
     fakes: list[str]
+
+
+class TranscriptScript(ApiModel):
+    transcripts: list[Transcript]
 
 
 @router.get("/engines")
@@ -29,3 +35,11 @@ async def set_fake_behavior(
     if engine_name not in list_fake_names(context.engines):
         raise NotFoundError("fake engine")
     FakeControls(context.settings.storage_directory).set_behavior(engine_name, body, user.id)
+
+
+@router.put("/transcripts", status_code=204)
+async def script_transcripts(context: Context, user: CurrentUser, body: TranscriptScript) -> None:
+    """Sets what the fake transcriber hears in the caller's next turns."""
+    if not isinstance(context.engines.speech_to_text, FakeSpeechToText):
+        raise NotFoundError("fake engine")
+    context.engines.speech_to_text.script_transcripts(user.id, body.transcripts)

@@ -13,6 +13,7 @@ from sqlalchemy.ext.asyncio import async_sessionmaker
 from maju.database import Database, create_database_engine
 from maju.engines.container import Engines
 from maju.files.storage import FileStorage
+from maju.glossaries.terminology_cache import TerminologyCache
 from maju.jobs.queue import JobQueue
 from maju.notifications import NotificationListener
 from maju.settings import Settings
@@ -26,6 +27,7 @@ class AppContext:
     storage: FileStorage
     jobs: JobQueue
     notifications: NotificationListener
+    terminology_cache: TerminologyCache
 
 
 @asynccontextmanager
@@ -42,6 +44,7 @@ async def open_context(settings: Settings, engines: Engines, jobs: JobQueue) -> 
             storage=FileStorage(settings, database),
             jobs=jobs,
             notifications=notifications,
+            terminology_cache=TerminologyCache(database),
         )
     finally:
         listener_task.cancel()

@@ -5,14 +5,20 @@ from typing import Any
 from maju.accounts.router import router as accounts_router
 from maju.files.content_router import router as file_content_router
 from maju.health.router import router as health_router
+from maju.interpretation.messages import InterpreterClientMessage, InterpreterServerMessage
+from maju.interpretation.router import router as interpretation_router
 from maju.sync.router import router as sync_router
 
 ROUTERS = [
     accounts_router,
     file_content_router,
     health_router,
+    interpretation_router,
     sync_router,
 ]
 
 # Schema name to type. OpenAPI has no sockets, so these are exported for the app's generated types.
-SOCKET_MESSAGE_TYPES: dict[str, Any] = {}
+SOCKET_MESSAGE_TYPES: dict[str, Any] = {
+    "InterpreterClientMessage": InterpreterClientMessage,
+    "InterpreterServerMessage": InterpreterServerMessage,
+}

@@ -6,6 +6,9 @@ from typing import Annotated, TypeVar
 from pydantic import BeforeValidator, Field, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
+from maju.engines.settings import VOXCPM2_LANGUAGES, TranscriberEndpoint, TranscriptionProtocol
+from maju.languages import LanguageCode
+
 
 def split_commas(value: str | list[str]) -> list[str]:
     items = value.split(",") if isinstance(value, str) else value
@@ -38,6 +41,29 @@ class Settings(BaseSettings):
     # Accounts
     secret_key: SecretStr = Field(min_length=32)
     token_lifetime_seconds: int = 900
+
+    # Speech to text
+    stt_url: str | None = None
+    stt_protocol: TranscriptionProtocol = "whisper.cpp"
+    stt_model: str = "default"
+    stt_concurrency: int = Field(default=2, ge=1)
+    stt_overrides: list[TranscriberEndpoint] = []
+
+    # Language model
+    llm_url: str | None = None
+    llm_model: str = "gemma4:26b"
+    llm_api_key: SecretStr | None = None
+    llm_context_tokens: int = Field(default=8_192, ge=2_048)
+    llm_supports_images: bool = True
+    llm_concurrency: int = Field(default=4, ge=1)
+
+    # Text to speech
+    tts_url: str | None = None
+    tts_model: str = "voxcpm2"
+    tts_languages: Annotated[list[LanguageCode], NoDecode, BeforeValidator(split_commas)] = VOXCPM2_LANGUAGES
+    tts_voices: CommaSeparated = ["default"]
+    tts_concurrency: int = Field(default=4, ge=1)
+    espeak_enabled: bool = True
 
 
 SettingsType = TypeVar("SettingsType", bound=Settings)

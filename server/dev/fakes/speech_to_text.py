@@ -55,7 +55,9 @@ def find_same_turn(speaker: Speaker, task: TranscriptionTask) -> Transcript | No
 def take_next_transcript(speaker: Speaker, task: TranscriptionTask) -> Transcript:
     if speaker.script:
         scripted = speaker.script.popleft()
-        return scripted if scripted.language in task.languages else Transcript(scripted.text, task.languages[0])
+        return (
+            scripted if scripted.language in task.languages else Transcript(scripted.text, task.languages[0])
+        )
     language = min(task.languages, key=lambda candidate: speaker.turn_counts[candidate])
     texts = CANNED_TRANSCRIPTS[language]
     text = texts[speaker.turn_counts[language] % len(texts)]

@@ -72,7 +72,11 @@ class ChatClient:
         priority: Priority = Priority.LIVE,
         timeout_seconds: float = ENGINE_TIMEOUT_SECONDS,
     ) -> ModelType:
-        json_schema = {"name": result_type.__name__, "strict": True, "schema": result_type.model_json_schema()}
+        json_schema = {
+            "name": result_type.__name__,
+            "strict": True,
+            "schema": result_type.model_json_schema(),
+        }
         body = self._build_body(messages, max_tokens, temperature)
         body["response_format"] = {"type": "json_schema", "json_schema": json_schema}
         return parse_engine_json(await self._fetch_content(body, priority, timeout_seconds), result_type)

@@ -41,6 +41,8 @@ def serialize_message(message: ChatMessage) -> dict[str, Any]:
     if not message.images:
         return {"role": message.role, "content": message.text}
     # Data URLs, because Ollama refuses remote ones.
-    urls = [f"data:{image.media_type};base64,{base64.b64encode(image.data).decode()}" for image in message.images]
+    urls = [
+        f"data:{image.media_type};base64,{base64.b64encode(image.data).decode()}" for image in message.images
+    ]
     image_parts = [{"type": "image_url", "image_url": {"url": url}} for url in urls]
     return {"role": message.role, "content": [*image_parts, {"type": "text", "text": message.text}]}

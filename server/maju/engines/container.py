@@ -2,7 +2,13 @@
 
 from dataclasses import dataclass
 
+from maju.engines.speech_to_text import SpeechToText
+from maju.engines.text_to_speech import TextToSpeech
+from maju.engines.translator import Translator
+
 
 @dataclass(frozen=True, kw_only=True)
 class Engines:
-    pass
+    speech_to_text: SpeechToText
+    translator: Translator
+    text_to_speech: TextToSpeech

@@ -45,10 +45,18 @@ class EspeakTextToSpeech:
 
     async def synthesize_speech(self, task: SynthesisTask, priority: Priority) -> AudioClip:
         variant = VOICE_VARIANTS[choose_voice(task, self.list_voices(task.language))]
-        arguments = ["-v", ESPEAK_LANGUAGES[task.language] + variant, "-s", str(round(WORDS_PER_MINUTE * task.speed))]
+        arguments = [
+            "-v",
+            ESPEAK_LANGUAGES[task.language] + variant,
+            "-s",
+            str(round(WORDS_PER_MINUTE * task.speed)),
+        ]
         # espeak-ng reads text between double brackets as phonemes.
         text = task.text.replace("[", " ").replace("]", " ")
-        async with self._limiter.acquire_slot(priority, ENGINE_TIMEOUT_SECONDS), limit_duration(ENGINE_TIMEOUT_SECONDS):
+        async with (
+            self._limiter.acquire_slot(priority, ENGINE_TIMEOUT_SECONDS),
+            limit_duration(ENGINE_TIMEOUT_SECONDS),
+        ):
             output = await self._run_program([*arguments, "-b", "1", "--stdin", "--stdout"], text)
         try:
             # The header of piped output has placeholder lengths, which players reject or misread.

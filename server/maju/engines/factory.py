@@ -1,8 +1,19 @@
 """Builds the production adapters from settings."""
 
+from maju.engines.chat_translator import ChatTranslator
 from maju.engines.container import Engines
+from maju.engines.interpretation_factory import (
+    create_chat_client,
+    create_speech_to_text,
+    create_text_to_speech,
+)
 from maju.settings import Settings
 
 
 def create_engines(settings: Settings) -> Engines:
-    return Engines()
+    chat_client = create_chat_client(settings)
+    return Engines(
+        speech_to_text=create_speech_to_text(settings),
+        translator=ChatTranslator(chat_client),
+        text_to_speech=create_text_to_speech(settings),
+    )

@@ -52,7 +52,9 @@ def create_text_to_speech(settings: Settings) -> RoutedTextToSpeech:
     synthesizers: list[TextToSpeech] = []
     if settings.tts_url:
         client = EngineClient(resolve_endpoint_url(settings.tts_url, SPEECH_PATH), settings.tts_concurrency)
-        synthesizers.append(HttpTextToSpeech(client, settings.tts_model, settings.tts_languages, settings.tts_voices))
+        synthesizers.append(
+            HttpTextToSpeech(client, settings.tts_model, settings.tts_languages, settings.tts_voices)
+        )
     if settings.espeak_enabled and (executable_path := shutil.which("espeak-ng")):
         synthesizers.append(EspeakTextToSpeech(executable_path, settings.tts_concurrency))
     return RoutedTextToSpeech(synthesizers)

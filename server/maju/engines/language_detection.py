@@ -29,7 +29,12 @@ WHISPER_NAMES: dict[LanguageCode, str] = {"fil": "tagalog", "my": "myanmar"}
 
 
 def is_detected(recognition: Recognition, language: LanguageCode) -> bool:
-    names = (language, get_whisper_code(language), ENGLISH_NAMES[language].lower(), WHISPER_NAMES.get(language))
+    names = (
+        language,
+        get_whisper_code(language),
+        ENGLISH_NAMES[language].lower(),
+        WHISPER_NAMES.get(language),
+    )
     return recognition.detected_language in names
 
 
@@ -63,4 +68,7 @@ def is_spoken_in(recognition: Recognition, language: LanguageCode, other_languag
     if recognition.probabilities:
         other_probability = get_probability(recognition, other_language)
         return get_probability(recognition, language) > max(MIN_PLAUSIBLE_PROBABILITY, other_probability)
-    return not recognition.detected_language and choose_language(recognition, (other_language, language)) == language
+    return (
+        not recognition.detected_language
+        and choose_language(recognition, (other_language, language)) == language
+    )

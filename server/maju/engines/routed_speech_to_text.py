@@ -26,7 +26,9 @@ class RoutedSpeechToText:
             return await self._transcribe_in(task.languages[0], task, priority)
         first_client, second_client = map(self._get_client, task.languages)
         detector = first_client if first_client is second_client else self._default_client
-        hints = chain.from_iterable(zip_longest(*(task.hints.get(language, ()) for language in task.languages)))
+        hints = chain.from_iterable(
+            zip_longest(*(task.hints.get(language, ()) for language in task.languages))
+        )
         recognition = await detector.recognize_speech(task.pcm, None, list(filter(None, hints)), priority)
 
         language = self._choose_language(recognition, detector, task)
@@ -47,7 +49,9 @@ class RoutedSpeechToText:
         known, unknown = (first, second) if knows_first else (second, first)
         return known if is_spoken_in(recognition, known, unknown) else unknown
 
-    async def _transcribe_in(self, language: LanguageCode, task: TranscriptionTask, priority: Priority) -> Transcript:
+    async def _transcribe_in(
+        self, language: LanguageCode, task: TranscriptionTask, priority: Priority
+    ) -> Transcript:
         hints = task.hints.get(language, ())
         recognition = await self._get_client(language).recognize_speech(task.pcm, language, hints, priority)
         return Transcript(recognition.text, language)

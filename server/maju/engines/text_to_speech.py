@@ -59,4 +59,6 @@ class RoutedTextToSpeech:
         return await synthesizer.synthesize_speech(task, priority)
 
     def _find_synthesizer(self, language: LanguageCode) -> TextToSpeech | None:
-        return next((synthesizer for synthesizer in self._synthesizers if synthesizer.list_voices(language)), None)
+        return next(
+            (synthesizer for synthesizer in self._synthesizers if synthesizer.list_voices(language)), None
+        )

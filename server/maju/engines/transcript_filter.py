@@ -47,7 +47,9 @@ def filter_segments(segments: list[Segment], pcm: bytes, prompt: str) -> str:
         return ""
     # On noise, Whisper also repeats its prompt.
     if _SIGN_OFF_PATTERN.fullmatch(letters) or letters in _extract_letters(prompt):
-        is_doubtful = any((segment.no_speech_prob or 0) > MAX_NO_SPEECH_PROBABILITY for segment in spoken_segments)
+        is_doubtful = any(
+            (segment.no_speech_prob or 0) > MAX_NO_SPEECH_PROBABILITY for segment in spoken_segments
+        )
         return "" if is_doubtful or not has_voiced_sound(pcm) else text
     return text
 

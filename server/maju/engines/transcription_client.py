@@ -73,7 +73,9 @@ class TranscriptionClient:
     async def _recognize_chunk(
         self, pcm: bytes, language: LanguageCode | None, prompt: str, priority: Priority
     ) -> Recognition:
-        response = await self._client.post_wav(encode_wav(pcm), self._build_fields(language, prompt), priority)
+        response = await self._client.post_wav(
+            encode_wav(pcm), self._build_fields(language, prompt), priority
+        )
         body = parse_engine_json(response.decode(errors="replace"), TranscriptionBody)
         return Recognition(
             filter_segments(body.segments or [Segment(text=body.text)], pcm, prompt),

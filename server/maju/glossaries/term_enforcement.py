@@ -12,7 +12,9 @@ from maju.glossaries.word_boundaries import is_inside_word
 from maju.languages import LanguageCode
 
 # Translators change or drop the brackets and add spaces; the letters and the number usually survive.
-_PLACEHOLDER_PATTERN = regex.compile(r"(?:[⟦\[【〚{<]+\s*)?ZQ[\s_-]*(\d{1,4})(?:\s*[⟧\]】〛}>]+)?", regex.IGNORECASE)
+_PLACEHOLDER_PATTERN = regex.compile(
+    r"(?:[⟦\[【〚{<]+\s*)?ZQ[\s_-]*(\d{1,4})(?:\s*[⟧\]】〛}>]+)?", regex.IGNORECASE
+)
 _PLACEHOLDER_REMNANT_PATTERN = regex.compile(r"[⟦⟧]|ZQ", regex.IGNORECASE)
 
 
@@ -29,7 +31,9 @@ def enforce_terms(
     translation: str, entries: Sequence[TermEntry], source: LanguageCode, target: LanguageCode
 ) -> EnforcedText:
     """Locate the target forms of `entries`, and replace source forms that were left untranslated."""
-    target_matcher = TermMatcher((TermEntry(entry.target_text, entry.target_text) for entry in entries), target)
+    target_matcher = TermMatcher(
+        (TermEntry(entry.target_text, entry.target_text) for entry in entries), target
+    )
     present_entries = {match.entry for match in find_matches(translation, [target_matcher])}
     absent_entries = [entry for entry in entries if not _has_target_form(entry, present_entries)]
     matches = find_matches(translation, [target_matcher, TermMatcher(absent_entries, source)])

@@ -61,7 +61,9 @@ class Terminology:
 
     def list_hints(self, language: LanguageCode, recent_terms: Iterable[str] = ()) -> list[str]:
         """Return transcriber hints: `recent_terms`, then the first terms of each glossary in turn."""
-        interleaved = chain.from_iterable(zip_longest(*(index.hints.get(language, ()) for index in self.indexes)))
+        interleaved = chain.from_iterable(
+            zip_longest(*(index.hints.get(language, ()) for index in self.indexes))
+        )
         return list(dict.fromkeys(filter(None, chain(recent_terms, interleaved))))[:MAX_HINT_COUNT]
 
 

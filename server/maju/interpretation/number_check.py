@@ -13,7 +13,9 @@ from maju.languages import LanguageCode
 _MIN_IDENTIFIER_LENGTH = 7
 
 
-def has_number_mismatch(source_text: str, source: LanguageCode, target_text: str, target: LanguageCode) -> bool:
+def has_number_mismatch(
+    source_text: str, source: LanguageCode, target_text: str, target: LanguageCode
+) -> bool:
     source_numbers = parse_numbers(source_text, source)
     target_numbers = parse_numbers(target_text, target)
     if not source_numbers or not target_numbers:
@@ -29,7 +31,9 @@ def has_number_mismatch(source_text: str, source: LanguageCode, target_text: str
     _remove_numbers_written_as_words(source_numbers, parse_number_words(target_text, target))
     _remove_numbers_written_as_words(target_numbers, parse_number_words(source_text, source))
 
-    return bool(source_numbers and target_numbers) and not _is_regrouped_identifier(source_numbers, target_numbers)
+    return bool(source_numbers and target_numbers) and not _is_regrouped_identifier(
+        source_numbers, target_numbers
+    )
 
 
 def _has_month(numbers: list[Number]) -> bool:

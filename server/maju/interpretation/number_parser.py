@@ -73,7 +73,9 @@ def _get_normalized_words(language: LanguageCode) -> dict[str, int]:
 def _get_word_pattern(language: LanguageCode) -> regex.Pattern[str]:
     left_boundary = r"\b" if language == "ko" or language not in _UNSPACED_LANGUAGES else ""
     right_boundary = "" if language in _UNSPACED_LANGUAGES else r"\b"
-    return regex.compile(rf"{left_boundary}\L<words>{right_boundary}", words=list(_get_normalized_words(language)))
+    return regex.compile(
+        rf"{left_boundary}\L<words>{right_boundary}", words=list(_get_normalized_words(language))
+    )
 
 
 @cache

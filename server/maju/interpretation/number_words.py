@@ -69,7 +69,9 @@ _MULTIPLIERS: dict[LanguageCode, dict[int, str]] = {
 
 
 def get_multipliers(language: LanguageCode) -> dict[str, int]:
-    return {word: 10**exponent for exponent, words in _MULTIPLIERS[language].items() for word in words.split()}
+    return {
+        word: 10**exponent for exponent, words in _MULTIPLIERS[language].items() for word in words.split()
+    }
 
 
 def get_number_words(language: LanguageCode) -> dict[str, int]:

@@ -34,7 +34,9 @@ async def get_capabilities(context: Context) -> Capabilities:
     "/stt",
     max_body_size=service.MAX_AUDIO_BYTES + KILOBYTE,
     dependencies=[limit_rate(ENGINE_CALLS)],
-    openapi_extra={"requestBody": {"required": True, "content": {"application/octet-stream": BINARY_CONTENT}}},
+    openapi_extra={
+        "requestBody": {"required": True, "content": {"application/octet-stream": BINARY_CONTENT}}
+    },
 )
 async def transcribe_audio(
     context: Context,
@@ -53,7 +55,9 @@ async def transcribe_audio(
 
 
 @router.post("/translate", max_body_size=512 * KILOBYTE, dependencies=[limit_rate(ENGINE_CALLS)])
-async def translate_text(context: Context, user: CurrentUser, body: TranslationRequest) -> TranslationResponse:
+async def translate_text(
+    context: Context, user: CurrentUser, body: TranslationRequest
+) -> TranslationResponse:
     return await service.translate_to_targets(context, user.id, body)
 
 
@@ -71,4 +75,6 @@ async def synthesize_speech(context: Context, body: SpeechRequest) -> Response:
 
 @router.websocket("/interpreter")
 async def serve_interpreter(context: Context, websocket: WebSocket) -> None:
-    await serve_socket(websocket, context, lambda user: InterpreterSession(context, websocket, user.id).serve_client())
+    await serve_socket(
+        websocket, context, lambda user: InterpreterSession(context, websocket, user.id).serve_client()
+    )

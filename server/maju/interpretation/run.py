@@ -85,16 +85,32 @@ class Run:
             return request.text, request.source, request.target
         candidates = [request.source] if request.source else request.languages
         transcript = await self._call_engine(
-            partial(service.transcribe_audio, self._engines, self._pcm, candidates, self._turn.terminology, request.context)
+            partial(
+                service.transcribe_audio,
+                self._engines,
+                self._pcm,
+                candidates,
+                self._turn.terminology,
+                request.context,
+            )
         )
         first, second = request.languages
         return transcript.text, transcript.language, second if transcript.language == first else first
 
     async def _interpret_text(self, text: str, source: LanguageCode, target: LanguageCode) -> None:
         """Each sentence is synthesized while the next is translated."""
-        tasks = create_sentence_tasks(text, source, target, self._turn.terminology, self._turn.request.context)
+        tasks = create_sentence_tasks(
+            text, source, target, self._turn.terminology, self._turn.request.context
+        )
         await self._send_message(
-            TranscriptMessage(type="transcript", text=text, source=source, target=target, sentence_count=len(tasks), **self._key)
+            TranscriptMessage(
+                type="transcript",
+                text=text,
+                source=source,
+                target=target,
+                sentence_count=len(tasks),
+                **self._key,
+            )
         )
         translations: asyncio.Queue[str] = asyncio.Queue()
         synthesis = asyncio.create_task(self._synthesize_sentences(translations, len(tasks), target))
@@ -120,21 +136,31 @@ class Run:
     async def _translate_sentence(self, task: TranslationTask, priority: Priority) -> TranslatedText:
         with measure_stage("translation"):
             async with limit_duration(ENGINE_TIMEOUT_SECONDS):
-                return await translate_sentence(self._engines.translator, task, self._turn.terminology, priority)
+                return await translate_sentence(
+                    self._engines.translator, task, self._turn.terminology, priority
+                )
 
-    async def _synthesize_sentences(self, translations: asyncio.Queue[str], count: int, language: LanguageCode) -> None:
+    async def _synthesize_sentences(
+        self, translations: asyncio.Queue[str], count: int, language: LanguageCode
+    ) -> None:
         options = self._turn.request.speech
         if options is None:
             return
         for index in range(count):
             text = await translations.get()
             try:
-                clip = await self._call_engine(partial(service.synthesize_speech, self._engines, text, language, options))
+                clip = await self._call_engine(
+                    partial(service.synthesize_speech, self._engines, text, language, options)
+                )
             except (NoVoiceError, EngineError) as error:
                 status: SpeechStatus = "noVoice" if isinstance(error, NoVoiceError) else "failed"
-                await self._send_message(SpeechMessage(type="speech", index=index, status=status, mime_type=None, **self._key))
+                await self._send_message(
+                    SpeechMessage(type="speech", index=index, status=status, mime_type=None, **self._key)
+                )
             else:
-                message = SpeechMessage(type="speech", index=index, status="ready", mime_type=clip.mime_type, **self._key)
+                message = SpeechMessage(
+                    type="speech", index=index, status="ready", mime_type=clip.mime_type, **self._key
+                )
                 await self._send_message(message, clip.data)
 
     async def _call_engine(self, call: Callable[[Priority], Awaitable[Result]]) -> Result:

@@ -10,7 +10,9 @@ from maju.languages import LanguageCode
 # Bounds the engine calls that one text can cause.
 MAX_SENTENCE_COUNT = 16
 
-_ABBREVIATIONS = "mr|mrs|ms|dr|prof|st|no|nr|vs|etc|approx|sr|sra|dra|mme|bzw|ca|co|inc|ltd|jl|tp|ул|им|см|рис"
+_ABBREVIATIONS = (
+    "mr|mrs|ms|dr|prof|st|no|nr|vs|etc|approx|sr|sra|dra|mme|bzw|ca|co|inc|ltd|jl|tp|ул|им|см|рис"
+)
 _CLOSING_MARKS = r"""["'”’»」』)]*"""
 # A period after an abbreviation, an initial or a short number (a German ordinal) is not a boundary.
 _PERIOD = rf"(?<!\b(?i:{_ABBREVIATIONS})|\b[\p{{Lu}}\p{{Ll}}]|\b\d{{1,2}}|\.)\."
@@ -29,7 +31,9 @@ def split_sentences(text: str, protected_spans: Sequence[tuple[int, int]] = ()) 
     ]
     step = math.ceil((len(boundaries) + 1) / MAX_SENTENCE_COUNT)
     boundaries = boundaries[step - 1 :: step]
-    sentences = (text[start:end].strip() for start, end in zip([0, *boundaries], [*boundaries, len(text)], strict=True))
+    sentences = (
+        text[start:end].strip() for start, end in zip([0, *boundaries], [*boundaries, len(text)], strict=True)
+    )
     return [sentence for sentence in sentences if sentence]
 
 

@@ -45,8 +45,11 @@ async def load_terminology(
     context: AppContext, user_id: UUID, unsynced_terms: Sequence[TermPair] = (), room_id: UUID | None = None
 ) -> Terminology:
     """In order of precedence: the room host's glossaries, unsynced_terms, the user's glossaries."""
-    records = [TermRecord(term.source_lang, term.source_text, term.target_lang, term.target_text) for term in unsynced_terms]
-    return Terminology((TermIndex(records),))
+    records = [
+        TermRecord(term.source_lang, term.source_text, term.target_lang, term.target_text)
+        for term in unsynced_terms
+    ]
+    return Terminology((TermIndex(records), *await context.terminology_cache.load_active_indexes(user_id)))
 
 
 def list_hints(
@@ -78,7 +81,9 @@ async def transcribe_audio(
             return await engines.speech_to_text.transcribe_audio(task, priority)
 
 
-async def translate_to_targets(context: AppContext, user_id: UUID, request: TranslationRequest) -> TranslationResponse:
+async def translate_to_targets(
+    context: AppContext, user_id: UUID, request: TranslationRequest
+) -> TranslationResponse:
     """Raise only if no target could be translated."""
     terminology = EMPTY_TERMINOLOGY
     if request.apply_terms:
@@ -106,13 +111,19 @@ async def translate_to_targets(context: AppContext, user_id: UUID, request: Tran
         raise next(iter(errors.values()))
     return TranslationResponse(
         translations={target: result.text for target, result in results.items()},
-        annotations={target: TranslationAnnotations.model_validate(result) for target, result in results.items()},
+        annotations={
+            target: TranslationAnnotations.model_validate(result) for target, result in results.items()
+        },
         failed_targets=list(errors),
     )
 
 
 async def synthesize_speech(
-    engines: Engines, text: str, language: LanguageCode, options: SpeechOptions, priority: Priority = Priority.LIVE
+    engines: Engines,
+    text: str,
+    language: LanguageCode,
+    options: SpeechOptions,
+    priority: Priority = Priority.LIVE,
 ) -> AudioClip:
     task = SynthesisTask(text=text, language=language, voice=options.voice, speed=options.speed)
     with measure_stage("synthesis"):

@@ -147,4 +147,6 @@ class InterpreterSession:
 
     async def _refuse_turn(self, turn_id: int, code: str) -> None:
         self._remove_turn(turn_id)
-        await self._outbox.put((FailedMessage(type="failed", turn_id=turn_id, run=0, stage="request", code=code), None))
+        await self._outbox.put(
+            (FailedMessage(type="failed", turn_id=turn_id, run=0, stage="request", code=code), None)
+        )

@@ -29,13 +29,19 @@ class TranslatedText:
 
 
 def create_sentence_tasks(
-    text: str, source: LanguageCode, target: LanguageCode, terminology: Terminology, context: Sequence[ContextTurn]
+    text: str,
+    source: LanguageCode,
+    target: LanguageCode,
+    terminology: Terminology,
+    context: Sequence[ContextTurn],
 ) -> list[TranslationTask]:
     text = unicodedata.normalize("NFC", text).strip()
     term_spans = [(match.start, match.end) for match in terminology.find_terms(text, source, target)]
     recent_turns = tuple((turn.language, turn.text) for turn in context)
     return [
-        TranslationTask(text=sentence, source=source, target=target, utterance=text, recent_turns=recent_turns)
+        TranslationTask(
+            text=sentence, source=source, target=target, utterance=text, recent_turns=recent_turns
+        )
         for sentence in split_sentences(text, term_spans)
     ]
 
@@ -63,7 +69,9 @@ async def translate_with_terms(
     protected_task = replace(task, terms=tuple((entry.source_text, entry.target_text) for entry in entries))
 
     async def request_translation(attempt: TranslationTask) -> EnforcedText:
-        return enforce_terms(await translator.translate_sentence(attempt, priority), entries, task.source, task.target)
+        return enforce_terms(
+            await translator.translate_sentence(attempt, priority), entries, task.source, task.target
+        )
 
     enforced = await request_translation(protected_task)
     if enforced.missing_entries:
@@ -71,7 +79,9 @@ async def translate_with_terms(
         enforced = await request_translation(replace(protected_task, omitted_terms=omitted_terms))
     if not enforced.missing_entries:
         return enforced
-    placeholder_task = replace(task, text=insert_placeholders(task.text, matches), utterance="", has_placeholders=True)
+    placeholder_task = replace(
+        task, text=insert_placeholders(task.text, matches), utterance="", has_placeholders=True
+    )
     restored = restore_placeholders(await translator.translate_sentence(placeholder_task, priority), matches)
     return restored or append_missing_terms(enforced)
 
@@ -106,7 +116,9 @@ def join_sentences(sentences: Sequence[TranslatedText], language: LanguageCode) 
     for sentence in sentences:
         text += get_sentence_separator(language) if text else ""
         offset = count_utf16_units(text)
-        term_ranges += [TextRange(start=offset + item.start, end=offset + item.end) for item in sentence.term_ranges]
+        term_ranges += [
+            TextRange(start=offset + item.start, end=offset + item.end) for item in sentence.term_ranges
+        ]
         text += sentence.text
     return TranslatedText(text, term_ranges, any(sentence.has_number_mismatch for sentence in sentences))
 
