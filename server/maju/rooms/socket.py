@@ -1,0 +1,148 @@
+"""One participant's room socket: the room's state, the missed utterances, then live events."""
+
+import asyncio
+from contextlib import suppress
+from dataclasses import dataclass
+from datetime import timedelta
+from uuid import UUID
+
+from fastapi import WebSocket
+from pydantic import TypeAdapter, ValidationError
+
+from maju.context import AppContext
+from maju.errors import ApiError, NotFoundError
+from maju.limits.service import Caller, RateLimit, consume_rate_limit
+from maju.rooms import service
+from maju.rooms.errors import AbsentError, RoomLeftError
+from maju.rooms.events import EVENT_PAGE_SIZE, find_utterance_sequence, list_utterances, lock_room
+from maju.rooms.messages import (
+    RoomBacklogMessage,
+    RoomClientMessage,
+    RoomRejectionMessage,
+    RoomSignalMessage,
+    RoomUtterance,
+    SendSpeechStateMessage,
+    SendUtteranceMessage,
+    UtteranceReference,
+)
+from maju.rooms.models import Participant, Room
+from maju.rooms.participants import admit_participant, check_can_write, get_participant
+from maju.rooms.queries import describe_room
+from maju.rooms.relay import HEARTBEAT_INTERVAL_SECONDS, Frame, RoomRelays, Subscriber, serialize_room
+from maju.sockets import receive_frame, run_until_first_exit
+
+RECEIVE_TIMEOUT_SECONDS = 3 * HEARTBEAT_INTERVAL_SECONDS
+
+UTTERANCES = RateLimit(name="room_utterances", window=timedelta(minutes=1), per_subject=240)
+SPEECH_STATES = RateLimit(name="room_speech_states", window=timedelta(minutes=1), per_subject=120)
+
+CLIENT_MESSAGE_ADAPTER: TypeAdapter[RoomClientMessage] = TypeAdapter(RoomClientMessage)
+
+
+@dataclass(frozen=True, kw_only=True)
+class RoomSocket:
+    websocket: WebSocket
+    context: AppContext
+    room_id: UUID
+    user_id: UUID
+
+    async def serve(self, relays: RoomRelays, last_utterance_id: UUID | None) -> None:
+        admission_sequence = await self._admit()
+        # Subscribing before reading the backlog leaves no gap; _send_frames skips the overlap.
+        with relays.subscribe(self.room_id, self.user_id, admission_sequence) as subscriber:
+            room, participant = await self._send_room()
+            last_sequence = participant.leave_sequence or room.last_sequence
+            await self._send_backlog(participant, last_utterance_id, last_sequence)
+            await self.websocket.send_text(RoomSignalMessage(type="ready").model_dump_json())
+            check_can_write(room, participant)
+            await run_until_first_exit(
+                self._send_frames(subscriber, last_sequence),
+                self._receive_messages(subscriber),
+                self._wait_until_dropped(subscriber),
+            )
+
+    async def _admit(self) -> int:
+        """Make the user present, unless the room is read-only for them. Returns the last sequence."""
+        async with self.context.database.begin() as session:
+            room = await lock_room(session, self.room_id)
+            participant = await get_participant(session, self.room_id, self.user_id)
+            if room.state == "open" and (participant.status != "left" or participant.role == "host"):
+                await admit_participant(session, room, participant)
+            return room.last_sequence
+
+    async def _send_room(self) -> tuple[Room, Participant]:
+        async with self.context.database() as session:
+            # Reading the room first makes the participant at least as recent as room.last_sequence.
+            room = await session.get(Room, self.room_id)
+            if room is None:
+                raise NotFoundError("room")
+            participant = await get_participant(session, self.room_id, self.user_id)
+            description = await describe_room(session, room)
+        await self.websocket.send_text(serialize_room(description, is_host=participant.role == "host"))
+        return room, participant
+
+    async def _send_backlog(
+        self, participant: Participant, last_utterance_id: UUID | None, last_sequence: int
+    ) -> None:
+        after_sequence = participant.join_sequence
+        if last_utterance_id:
+            async with self.context.database() as session:
+                resume_sequence = await find_utterance_sequence(session, self.room_id, last_utterance_id)
+            after_sequence = max(after_sequence, resume_sequence or 0)
+        while True:
+            async with self.context.database() as session:
+                page = await list_utterances(session, self.room_id, after_sequence, last_sequence)
+            if page:
+                utterances = [RoomUtterance.model_validate(utterance) for _, utterance in page]
+                message = RoomBacklogMessage(type="backlog", utterances=utterances)
+                await self.websocket.send_text(message.model_dump_json())
+            if len(page) < EVENT_PAGE_SIZE:
+                return
+            after_sequence = page[-1][0]
+
+    async def _send_frames(self, subscriber: Subscriber, sent_sequence: int) -> None:
+        while True:
+            frame = await subscriber.frames.get()
+            if frame.sequence is not None and frame.sequence <= sent_sequence:
+                continue
+            await self.websocket.send_text(frame.text)
+            if frame.is_final:
+                raise await self._get_departure_error()
+
+    async def _get_departure_error(self) -> ApiError:
+        """Return the error whose code tells the client whether to reconnect."""
+        async with self.context.database() as session:
+            participant = await get_participant(session, self.room_id, self.user_id)
+            check_can_write(await session.get_one(Room, self.room_id), participant)
+        return RoomLeftError() if participant.status == "left" else AbsentError()
+
+    async def _wait_until_dropped(self, subscriber: Subscriber) -> None:
+        await subscriber.dropped.wait()
+        raise AbsentError
+
+    async def _receive_messages(self, subscriber: Subscriber) -> None:
+        while True:
+            try:
+                frame = await asyncio.wait_for(receive_frame(self.websocket), RECEIVE_TIMEOUT_SECONDS)
+            except TimeoutError:
+                raise AbsentError from None
+            try:
+                await self._handle_message(CLIENT_MESSAGE_ADAPTER.validate_json(frame))
+            except (ValidationError, ApiError) as error:
+                # Closing would make the client send the same utterance again on every reconnection.
+                # A frame without an id fails validation here, which closes the socket.
+                utterance_id = UtteranceReference.model_validate_json(frame).id
+                code = error.code if isinstance(error, ApiError) else "invalid_input"
+                rejection = RoomRejectionMessage(type="rejected", utterance_id=utterance_id, code=code)
+                subscriber.enqueue_frame(Frame(rejection.model_dump_json()))
+
+    async def _handle_message(self, message: RoomClientMessage) -> None:
+        caller = Caller(self.user_id, None)
+        if isinstance(message, SendUtteranceMessage):
+            await consume_rate_limit(self.context, UTTERANCES, caller)
+            await service.add_utterance(self.context, self.room_id, self.user_id, message)
+        elif isinstance(message, SendSpeechStateMessage):
+            # The indicator is cosmetic, so a refused one is dropped without an answer.
+            with suppress(ApiError):
+                await consume_rate_limit(self.context, SPEECH_STATES, caller)
+                await service.report_speech_state(self.context, self.room_id, self.user_id, message)
