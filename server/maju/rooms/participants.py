@@ -89,7 +89,7 @@ async def remove_participant(
     participant.status = status
     participant.left_at = get_current_time()
     await append_event(session, room, "kick" if status == "kicked" else "leave", participant.user_id)
-    if status != "absent":
+    if status != "absent" and participant.role != "host":
         participant.leave_sequence = room.last_sequence
 
 
