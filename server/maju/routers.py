@@ -7,6 +7,9 @@ from maju.files.content_router import router as file_content_router
 from maju.health.router import router as health_router
 from maju.interpretation.messages import InterpreterClientMessage, InterpreterServerMessage
 from maju.interpretation.router import router as interpretation_router
+from maju.rooms.files_router import router as room_files_router
+from maju.rooms.messages import RoomClientMessage, RoomServerMessage
+from maju.rooms.router import router as rooms_router
 from maju.sync.router import router as sync_router
 
 ROUTERS = [
@@ -14,6 +17,8 @@ ROUTERS = [
     file_content_router,
     health_router,
     interpretation_router,
+    room_files_router,
+    rooms_router,
     sync_router,
 ]
 
@@ -21,4 +26,6 @@ ROUTERS = [
 SOCKET_MESSAGE_TYPES: dict[str, Any] = {
     "InterpreterClientMessage": InterpreterClientMessage,
     "InterpreterServerMessage": InterpreterServerMessage,
+    "RoomClientMessage": RoomClientMessage,
+    "RoomServerMessage": RoomServerMessage,
 }

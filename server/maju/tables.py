@@ -7,6 +7,7 @@ import maju.glossaries.models
 import maju.health.models
 import maju.limits.models
 import maju.memories.models
+import maju.rooms.models
 import maju.sync.models
 from maju.database import Base
 

@@ -46,7 +46,7 @@ class Utterance(SyncedRecord):
     __tablename__ = "utterances"
     __table_args__ = (Index(None, "owner_id", "sync_version"),)
 
-    room_id: Mapped[UUID | None] = mapped_column(index=True)
+    room_id: Mapped[UUID | None] = mapped_column(ForeignKey("rooms.id", ondelete="CASCADE"), index=True)
     conversation_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("conversations.id", ondelete="CASCADE"), index=True
     )

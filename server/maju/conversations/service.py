@@ -6,16 +6,22 @@ from uuid import UUID
 from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from maju.accounts.models import User
 from maju.conversations.models import Conversation, Utterance
+from maju.languages import LanguageCode
 from maju.sync.collections import CONVERSATIONS
 from maju.sync.records import lock_records, save_records, select_deleted_source_ids
 
 
 async def create_room_conversation(
-    session: AsyncSession, *, room_id: UUID, host_id: UUID, title: str, created_at: datetime
+    session: AsyncSession,
+    *,
+    room_id: UUID,
+    host_id: UUID,
+    language: LanguageCode,
+    title: str,
+    created_at: datetime,
 ) -> Conversation | None:
-    """Copy the room's lines into a note of the host, with a pending summary.
+    """Copy the room's lines into a note in language, the host's in the room, with a pending summary.
 
     Returns None if the room has no lines or already became a note, even one that was deleted since.
     """
@@ -32,7 +38,6 @@ async def create_room_conversation(
     if not lines:
         return None
 
-    language = (await session.get_one(User, host_id)).ui_language
     elapsed_ms = (lines[-1].started_at - lines[0].started_at) // timedelta(milliseconds=1)
     conversation = Conversation(
         owner_id=host_id,

@@ -6,12 +6,15 @@ from maju.health.tasks import record_scheduler_run
 from maju.jobs.queue import Job, PeriodicJob
 from maju.jobs.tasks import purge_consumed_messages
 from maju.limits.tasks import purge_expired_rate_windows
+from maju.rooms.tasks import end_idle_rooms, release_timed_out_participants
 
 JOBS: list[Job] = []
 
 # The schedule restarts with the scheduler, so no interval exceeds an hour.
 PERIODIC_JOBS: dict[PeriodicJob, timedelta] = {
+    end_idle_rooms: timedelta(minutes=1),
     purge_consumed_messages: timedelta(minutes=10),
     purge_expired_rate_windows: timedelta(minutes=10),
     record_scheduler_run: timedelta(seconds=30),
+    release_timed_out_participants: timedelta(seconds=30),
 }

@@ -30,7 +30,9 @@ from maju.sockets import serve_socket
 
 ROOM_CREATIONS = RateLimit(name="room_creations", window=timedelta(minutes=10), per_subject=60, per_ip=2_000)
 # Bounds the concurrent guesses that start before the first failure is counted.
-CODE_ATTEMPTS = RateLimit(name="room_code_attempts", window=timedelta(minutes=1), per_subject=60, per_ip=2_000)
+CODE_ATTEMPTS = RateLimit(
+    name="room_code_attempts", window=timedelta(minutes=1), per_subject=60, per_ip=2_000
+)
 
 
 @asynccontextmanager
@@ -53,7 +55,9 @@ async def create_room(context: Context, user: CurrentUser, body: RoomCreate) -> 
 
 
 @router.post("/preview", dependencies=[limit_rate(CODE_ATTEMPTS)])
-async def preview_room(request: Request, context: Context, user: CurrentUser, body: RoomLookup) -> RoomPreview:
+async def preview_room(
+    request: Request, context: Context, user: CurrentUser, body: RoomLookup
+) -> RoomPreview:
     room_id = await resolve_code(context, get_caller(request, user.id), body.code)
     return await queries.preview_room(context, room_id)
 

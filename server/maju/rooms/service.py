@@ -139,17 +139,21 @@ async def mark_room_ended(session: AsyncSession, room: Room) -> None:
 async def end_locked_room(session: AsyncSession, room: Room) -> UUID | None:
     """End room and return the id of the host's note, or None if nobody spoke."""
     await mark_room_ended(session, room)
+    host = await session.get_one(Participant, (room.id, room.host_id))
     conversation = await create_room_conversation(
-        session, room_id=room.id, host_id=room.host_id, title=room.title, created_at=room.created_at
+        session,
+        room_id=room.id,
+        host_id=room.host_id,
+        language=host.language,
+        title=room.title,
+        created_at=room.created_at,
     )
     return conversation.id if conversation else None
 
 
 async def end_room(context: AppContext, room_id: UUID, host_id: UUID) -> None:
     async with context.database.begin() as session:
-        conversation_id = await end_locked_room(session, await lock_as_host(session, room_id, host_id))
-    if conversation_id:
-        await context.jobs.enqueue(summarize_conversation, conversation_id)
+        await end_locked_room(session, await lock_as_host(session, room_id, host_id))
 
 
 async def add_utterance(

@@ -23,9 +23,7 @@ async def end_idle_rooms(context: AppContext) -> None:
             room = await lock_room(session, room_id)
             if room.state == "ended" or room.last_activity_at >= deadline:
                 continue
-            conversation_id = await end_locked_room(session, room)
-        if conversation_id:
-            await context.jobs.enqueue(summarize_conversation, conversation_id)
+            await end_locked_room(session, room)
 
 
 async def release_timed_out_participants(context: AppContext) -> None:

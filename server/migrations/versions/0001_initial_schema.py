@@ -130,6 +130,28 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_refresh_tokens_user_id"), "refresh_tokens", ["user_id"], unique=False)
     op.create_table(
+        "rooms",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("host_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("type", sa.Text(), nullable=False),
+        sa.Column("dialect", sa.Text(), nullable=True),
+        sa.Column("capacity", sa.Integer(), nullable=False),
+        sa.Column("state", sa.Text(), nullable=False),
+        sa.Column("call_state", sa.Text(), nullable=False),
+        sa.Column("last_sequence", sa.Integer(), nullable=False),
+        sa.Column("last_activity_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["host_id"], ["users.id"], name=op.f("fk_rooms_host_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_rooms")),
+    )
+    op.create_index(op.f("ix_rooms_host_id"), "rooms", ["host_id"], unique=False)
+    op.create_index(
+        "uq_rooms_open_code", "rooms", ["code"], unique=True, postgresql_where=sa.text("state = 'open'")
+    )
+    op.create_table(
         "stored_files",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("owner_id", sa.Uuid(), nullable=False),
@@ -169,6 +191,53 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_tombstones_user_id_sync_version"), "tombstones", ["user_id", "sync_version"], unique=False
     )
+    op.create_table(
+        "participants",
+        sa.Column("room_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column("language", sa.String(length=3), nullable=False),
+        sa.Column("role", sa.Text(), nullable=False),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("join_sequence", sa.Integer(), nullable=False),
+        sa.Column("leave_sequence", sa.Integer(), nullable=True),
+        sa.Column("joined_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_seen_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("left_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["room_id"], ["rooms.id"], name=op.f("fk_participants_room_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_participants_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("room_id", "user_id", name=op.f("pk_participants")),
+    )
+    op.create_index(
+        op.f("ix_participants_user_id_joined_at"), "participants", ["user_id", "joined_at"], unique=False
+    )
+    op.create_table(
+        "shared_files",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("room_id", sa.Uuid(), nullable=False),
+        sa.Column("uploader_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["id"], ["stored_files.id"], name=op.f("fk_shared_files_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["room_id"], ["rooms.id"], name=op.f("fk_shared_files_room_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["uploader_id"], ["users.id"], name=op.f("fk_shared_files_uploader_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_shared_files")),
+    )
+    op.create_index(
+        op.f("ix_shared_files_room_id_created_at"), "shared_files", ["room_id", "created_at"], unique=False
+    )
+    op.create_index(op.f("ix_shared_files_uploader_id"), "shared_files", ["uploader_id"], unique=False)
     op.create_table(
         "terms",
         sa.Column("owner_id", sa.Uuid(), nullable=False),
@@ -217,6 +286,9 @@ def upgrade() -> None:
             ["owner_id"], ["users.id"], name=op.f("fk_utterances_owner_id"), ondelete="CASCADE"
         ),
         sa.ForeignKeyConstraint(
+            ["room_id"], ["rooms.id"], name=op.f("fk_utterances_room_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
             ["speaker_id"], ["users.id"], name=op.f("fk_utterances_speaker_id"), ondelete="SET NULL"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_utterances")),
@@ -227,14 +299,38 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_utterances_room_id"), "utterances", ["room_id"], unique=False)
     op.create_index(op.f("ix_utterances_speaker_id"), "utterances", ["speaker_id"], unique=False)
+    op.create_table(
+        "room_events",
+        sa.Column("room_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("type", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("utterance_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["room_id"], ["rooms.id"], name=op.f("fk_room_events_room_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_room_events_user_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["utterance_id"], ["utterances.id"], name=op.f("fk_room_events_utterance_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("room_id", "sequence", name=op.f("pk_room_events")),
+        sa.UniqueConstraint("utterance_id", name=op.f("uq_room_events_utterance_id")),
+    )
+    op.create_index(op.f("ix_room_events_user_id"), "room_events", ["user_id"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_table("room_events")
     op.drop_table("utterances")
     op.drop_table("terms")
+    op.drop_table("shared_files")
+    op.drop_table("participants")
     op.drop_table("tombstones")
     op.drop_table("sync_counters")
     op.drop_table("stored_files")
+    op.drop_table("rooms")
     op.drop_table("refresh_tokens")
     op.drop_table("push_receipts")
     op.drop_table("memories")

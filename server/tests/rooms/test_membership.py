@@ -15,7 +15,13 @@ async def list_rooms(user, **parameters):
 
 @pytest.mark.parametrize(
     "fields",
-    [{"displayName": "x" * 31}, {"displayName": " "}, {"title": ""}, {"type": "dialect"}, {"dialect": "jeju"}],
+    [
+        {"displayName": "x" * 31},
+        {"displayName": " "},
+        {"title": ""},
+        {"type": "dialect"},
+        {"dialect": "jeju"},
+    ],
 )
 async def test_invalid_room_is_refused(user, fields):
     body = {"title": "Meeting", "type": "group", "displayName": "Nok", "language": "th", **fields}

@@ -94,7 +94,13 @@ async def test_connecting_during_speech_loses_and_repeats_nothing(connect, host,
 
 @pytest.mark.parametrize(
     "fields",
-    [{"text": " "}, {"text": "x" * 5001}, {"text": "\x00"}, {"translations": {"xx": "?"}}, {"durationMs": -1}],
+    [
+        {"text": " "},
+        {"text": "x" * 5001},
+        {"text": "\x00"},
+        {"translations": {"xx": "?"}},
+        {"durationMs": -1},
+    ],
     ids=["blank text", "long text", "NUL", "unknown language", "negative duration"],
 )
 async def test_invalid_utterance_is_rejected(connect, host, fields):
