@@ -1,5 +1,5 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { Platform, StyleSheet, Text, type TextProps } from 'react-native';
 
 import { LANGUAGES, type LanguageCode } from '../constants/languages';
 import { colors, typography, type TextVariant } from '../constants/theme';
@@ -86,5 +86,5 @@ export function AppText({
 }
 
 const styles = StyleSheet.create({
-  underline: { textDecorationLine: 'underline', textDecorationColor: colors.amber },
+  underline: { textDecorationLine: 'underline', textDecorationColor: colors.amber, ...(Platform.OS === 'web' && { textUnderlineOffset: '0.2em', textDecorationSkipInk: 'none' }) },
 });

@@ -1,46 +1,37 @@
-import { useEffect, useId } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { create, useStore } from 'zustand';
+import { useStore } from 'zustand';
 
 import { colors, durations, radii, shadows, sizes, spacing } from '../constants/theme';
-import { dismissToast, toastStore, type Toast } from '../services/feedback/toasts';
+import { dismissToast, toastStore } from '../services/feedback/toasts';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { useIsTopLayer } from './overlay/useIsTopLayer';
 import { TONES } from './tones';
 
-const TOAST_TIMEOUT_MS = 4000;
-const ACTION_TOAST_TIMEOUT_MS = 8000;
-
-/** The app and each overlay window mount a host. The last one mounted is on top. */
-const useHostStore = create<{ hostIds: string[] }>(() => ({ hostIds: [] }));
-
+/** Shows toasts in the app's own window. While an overlay is open, the overlay shows them. */
 export function ToastHost() {
-  const hostId = useId();
-  const isTopHost = useHostStore(({ hostIds }) => hostIds.at(-1) === hostId);
-  const toast = useStore(toastStore, (state) => state.toast);
-
-  useEffect(() => {
-    useHostStore.setState(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }));
-    return () => useHostStore.setState(({ hostIds }) => ({ hostIds: hostIds.filter((id) => id !== hostId) }));
-  }, [hostId]);
-
-  return toast && isTopHost ? <ToastView toast={toast} /> : null;
+  return useIsTopLayer() ? <CurrentToast /> : null;
 }
 
-function ToastView({ toast }: { toast: Toast }) {
+export function CurrentToast() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const { message, tone = 'info', action } = toast;
+  const { toast, expiresAt } = useStore(toastStore);
 
   useEffect(() => {
-    const timeout = setTimeout(dismissToast, toast.action ? ACTION_TOAST_TIMEOUT_MS : TOAST_TIMEOUT_MS);
+    if (!toast) return;
+    const timeout = setTimeout(dismissToast, expiresAt - Date.now());
     return () => clearTimeout(timeout);
-  }, [toast]);
+  }, [toast, expiresAt]);
+
+  if (!toast) return null;
+  const { message, tone = 'info', action } = toast;
 
   return (
     // The offset leaves the header's buttons reachable.

@@ -5,17 +5,19 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 
 import { colors, durations } from '../../constants/theme';
 import { DirectionView } from '../DirectionView';
-import { ToastHost } from '../ToastHost';
+import { CurrentToast } from '../ToastHost';
 import { OverlayWindow } from './OverlayWindow';
 import type { OverlayWindowProps } from './types';
+import { useIsTopLayer } from './useIsTopLayer';
 
-interface OverlayProps extends OverlayWindowProps {
+interface OverlayProps extends Omit<OverlayWindowProps, 'isCovered'> {
   /** Fades the backdrop out ahead of unmounting. */
   isClosing?: boolean;
 }
 
 /** A modal layer with a backdrop. Its window inherits no direction, gesture root or toast host. */
 export function Overlay({ children, accessibilityLabel, onRequestClose, isClosing = false }: OverlayProps) {
+  const isTopLayer = useIsTopLayer(!isClosing);
   const opacity = useSharedValue(0);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
@@ -24,7 +26,7 @@ export function Overlay({ children, accessibilityLabel, onRequestClose, isClosin
   }, [isClosing, opacity]);
 
   return (
-    <OverlayWindow accessibilityLabel={accessibilityLabel} onRequestClose={onRequestClose}>
+    <OverlayWindow accessibilityLabel={accessibilityLabel} onRequestClose={onRequestClose} isCovered={!isTopLayer}>
       <GestureHandlerRootView style={styles.fill}>
         <DirectionView aria-hidden={isClosing} style={[styles.fill, isClosing && styles.inert]}>
           <Animated.View style={[styles.backdrop, backdropStyle]} />
@@ -39,7 +41,7 @@ export function Overlay({ children, accessibilityLabel, onRequestClose, isClosin
               {children}
             </View>
           </KeyboardAvoidingView>
-          {!isClosing && <ToastHost />}
+          {isTopLayer && <CurrentToast />}
         </DirectionView>
       </GestureHandlerRootView>
     </OverlayWindow>

@@ -12,11 +12,15 @@ export interface Toast {
   action?: { label: string; onPress: () => void };
 }
 
-export const toastStore = createStore<{ toast: Toast | null }>(() => ({ toast: null }));
+const TOAST_TIMEOUT_MS = 4000;
+const ACTION_TOAST_TIMEOUT_MS = 8000;
+
+export const toastStore = createStore<{ toast: Toast | null; expiresAt: number }>(() => ({ toast: null, expiresAt: 0 }));
 
 /** Shows `toast` in place of the current one. */
 export function showToast(toast: Toast): void {
-  toastStore.setState({ toast });
+  const timeoutMs = toast.action ? ACTION_TOAST_TIMEOUT_MS : TOAST_TIMEOUT_MS;
+  toastStore.setState({ toast, expiresAt: Date.now() + timeoutMs });
   announce(toast.message);
   if (toast.tone === 'error') haptics.reportError();
   if (toast.tone === 'success') haptics.confirmSuccess();
