@@ -86,5 +86,9 @@ export function AppText({
 }
 
 const styles = StyleSheet.create({
-  underline: { textDecorationLine: 'underline', textDecorationColor: colors.amber, ...(Platform.OS === 'web' && { textUnderlineOffset: '0.2em', textDecorationSkipInk: 'none' }) },
+  underline: {
+    textDecorationLine: 'underline',
+    textDecorationColor: colors.amber,
+    ...(Platform.OS === 'web' && { textUnderlineOffset: '0.2em', textDecorationSkipInk: 'none' }),
+  },
 });

@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetScrollView, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, durations, radii, sizes, spacing } from '../constants/theme';
@@ -71,6 +71,8 @@ function PresentedSheet({
         accessibilityLabel={null}
         animationConfigs={ANIMATION_CONFIG}
         backgroundComponent={SheetBackground}
+        // Unclips the container, which a browser would scroll to reach an autofocused input.
+        detached={Platform.OS === 'web'}
         handleComponent={SheetHandle}
         enableDynamicSizing={!isTall}
         snapPoints={isTall ? TALL_SNAP_POINTS : undefined}

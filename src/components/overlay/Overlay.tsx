@@ -26,7 +26,11 @@ export function Overlay({ children, accessibilityLabel, onRequestClose, isClosin
   }, [isClosing, opacity]);
 
   return (
-    <OverlayWindow accessibilityLabel={accessibilityLabel} onRequestClose={onRequestClose} isCovered={!isTopLayer}>
+    <OverlayWindow
+      accessibilityLabel={accessibilityLabel}
+      onRequestClose={onRequestClose}
+      isCovered={!isTopLayer}
+    >
       <GestureHandlerRootView style={styles.fill}>
         <DirectionView aria-hidden={isClosing} style={[styles.fill, isClosing && styles.inert]}>
           <Animated.View style={[styles.backdrop, backdropStyle]} />

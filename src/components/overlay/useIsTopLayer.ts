@@ -10,7 +10,8 @@ export function useIsTopLayer(isActive = true): boolean {
   useLayoutEffect(() => {
     if (!isActive) return;
     useLayerStore.setState(({ layerIds }) => ({ layerIds: [...layerIds, layerId] }));
-    return () => useLayerStore.setState(({ layerIds }) => ({ layerIds: layerIds.filter((id) => id !== layerId) }));
+    return () =>
+      useLayerStore.setState(({ layerIds }) => ({ layerIds: layerIds.filter((id) => id !== layerId) }));
   }, [isActive, layerId]);
 
   return useLayerStore(({ layerIds }) => layerIds.at(-1) === layerId);

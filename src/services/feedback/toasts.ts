@@ -15,7 +15,10 @@ export interface Toast {
 const TOAST_TIMEOUT_MS = 4000;
 const ACTION_TOAST_TIMEOUT_MS = 8000;
 
-export const toastStore = createStore<{ toast: Toast | null; expiresAt: number }>(() => ({ toast: null, expiresAt: 0 }));
+export const toastStore = createStore<{ toast: Toast | null; expiresAt: number }>(() => ({
+  toast: null,
+  expiresAt: 0,
+}));
 
 /** Shows `toast` in place of the current one. */
 export function showToast(toast: Toast): void {
