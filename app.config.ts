@@ -27,6 +27,10 @@ const plugins: Plugins = [
   'expo-asset',
   'expo-font',
   'expo-image',
+  [
+    'expo-splash-screen',
+    { image: './src/assets/brand/splash.png', imageWidth: 180, backgroundColor: BACKGROUND_COLOR },
+  ],
   ['expo-secure-store', { faceIDPermission: false }],
   // The app sets its own layout direction, so that a language change needs no restart.
   ['expo-localization', { supportsRTL: false }],
@@ -72,6 +76,7 @@ const config: ExpoConfig = {
   slug: 'maju',
   scheme: 'maju',
   version,
+  icon: './src/assets/brand/icon.png',
   orientation: 'portrait',
   userInterfaceStyle: 'dark',
   backgroundColor: BACKGROUND_COLOR,
@@ -81,11 +86,16 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    adaptiveIcon: {
+      foregroundImage: './src/assets/brand/adaptive-icon.png',
+      monochromeImage: './src/assets/brand/monochrome-icon.png',
+      backgroundColor: BACKGROUND_COLOR,
+    },
     googleServicesFile: hasFirebaseFiles ? firebaseFiles.android : undefined,
     permissions: ['android.permission.POST_NOTIFICATIONS'],
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
-  web: { output: 'single', themeColor: BACKGROUND_COLOR },
+  web: { favicon: './src/assets/brand/favicon.png', output: 'single', themeColor: BACKGROUND_COLOR },
   extra: { hasFirebase: hasFirebaseFiles },
   plugins,
 };
