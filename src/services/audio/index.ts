@@ -5,6 +5,7 @@ export {
   refreshMicrophonePermission,
   requestMicrophonePermission,
 } from './capture/permission';
+export type { Capture } from './capture/startCapture';
 export { startRecording } from './capture/startRecording';
 export { CaptureError, getCaptureErrorCode } from './CaptureError';
 export { preloadVoiceDetector } from './detector/voiceDetector';
@@ -13,6 +14,8 @@ export { listPhoneVoiceLanguages } from './playback/phoneVoice';
 export { playbackQueue } from './playback/sharedQueue';
 export { getAudioRoute, subscribeToAudioRoute } from './routing/audioRoute';
 export { chooseOutput } from './routing/chooseOutput';
+export { listenForSegments } from './segments/listenForSegments';
+export type { Segment } from './segments/Segmenter';
 export { listenForTurns } from './turns/listenForTurns';
 export { recordTurn } from './turns/recordTurn';
 export type * from './types';

@@ -3,7 +3,7 @@ import { measureLevelDb, toFrameCount } from '../pcm';
 /** `onset` can start or resume a turn; `sustain` can only prolong speech that is in progress. */
 export type FrameClass = 'onset' | 'sustain' | 'silence';
 
-const ONSET_PROBABILITY = 0.7;
+const ONSET_PROBABILITY = 0.8;
 const SUSTAIN_PROBABILITY = 0.45;
 
 /** The background level is this percentile of the recent frame levels. */
@@ -36,7 +36,8 @@ export class SpeechGate {
     const isForeground = this.trackLevel(frame);
     this.framesSinceForeground = isForeground ? 0 : this.framesSinceForeground + 1;
     if (this.framesSinceForeground > BACKGROUND_DELAY_FRAME_COUNT) {
-      this.backgroundProbability += (probability - this.backgroundProbability) / BACKGROUND_AVERAGE_FRAME_COUNT;
+      this.backgroundProbability +=
+        (probability - this.backgroundProbability) / BACKGROUND_AVERAGE_FRAME_COUNT;
     }
 
     const isBabble = this.backgroundProbability >= BABBLE_PROBABILITY;

@@ -3,7 +3,9 @@ import type { CommitReason, TurnEvent } from '../types';
 import { OpenTurn } from './OpenTurn';
 import { type FrameClass, SpeechGate } from './SpeechGate';
 
-const PRE_ROLL_FRAME_COUNT = toFrameCount(640);
+const PRE_ROLL_FRAME_COUNT = toFrameCount(480);
+/** In noise the onset is confirmed late, so the pre-roll grows over the uncertain frames before it. */
+const MAX_PRE_ROLL_FRAME_COUNT = toFrameCount(1200);
 const ONSET_FRAME_COUNT = toFrameCount(96);
 const PAUSE_FRAME_COUNT = toFrameCount(160);
 const TIMEOUT_FRAME_COUNT = toFrameCount(1200);
@@ -40,7 +42,7 @@ export class TurnDetector {
     const hasOnset = this.onsetFrameCount >= ONSET_FRAME_COUNT;
 
     if (!this.turn) {
-      this.preRollFrames = [...this.preRollFrames, frame].slice(-PRE_ROLL_FRAME_COUNT);
+      this.extendPreRoll(frame, frameClass);
       if (hasOnset) this.openTurn();
       return;
     }
@@ -54,12 +56,18 @@ export class TurnDetector {
     if (this.silentFrameCount >= TIMEOUT_FRAME_COUNT && frameClass !== 'onset') this.commitTurn('silence');
   }
 
+  private extendPreRoll(frame: Int16Array, frameClass: FrameClass): void {
+    this.silentFrameCount = frameClass === 'silence' ? this.silentFrameCount + 1 : 0;
+    const isSettled = this.silentFrameCount >= PRE_ROLL_FRAME_COUNT;
+    const length = isSettled ? PRE_ROLL_FRAME_COUNT : MAX_PRE_ROLL_FRAME_COUNT;
+    this.preRollFrames = [...this.preRollFrames, frame].slice(-length);
+  }
+
   private openTurn(): void {
     const frames = this.preRollFrames;
     const turn = new OpenTurn((this.frameCount - frames.length) * FRAME_SAMPLE_COUNT, this.onEvent);
     this.turn = turn;
     this.preRollFrames = [];
-    this.silentFrameCount = 0;
     frames.forEach((frame) => turn.appendFrame(frame));
   }
 
