@@ -2,4 +2,6 @@
  * Stores that register themselves before the first screen: those that work in the background,
  * and those with a `wipe` or `transfer` step, which must run even if their screen never opened.
  */
+import './capabilitiesStore';
 import './profileStore';
+import './speechStore';
