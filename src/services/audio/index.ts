@@ -16,6 +16,7 @@ export { getAudioRoute, subscribeToAudioRoute } from './routing/audioRoute';
 export { chooseOutput } from './routing/chooseOutput';
 export { listenForSegments } from './segments/listenForSegments';
 export type { Segment } from './segments/Segmenter';
+export { transcribeSamples } from './transcribeSamples';
 export { listenForTurns } from './turns/listenForTurns';
 export { recordTurn } from './turns/recordTurn';
 export type * from './types';
