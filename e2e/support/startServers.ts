@@ -23,8 +23,11 @@ const serverOptions = {
   env: {
     ...Object.fromEntries(inheritedVariables),
     NODE_ENV: process.env.NODE_ENV,
+    // Celery warns at length when CI runs it as root.
+    PYTHONWARNINGS: "ignore:You're running the worker",
     API_PORT: String(API_PORT),
     DATABASE_URL: databaseUrl.href,
+    LOG_LEVEL: 'ERROR',
     PYTHONPATH: SERVER_DIRECTORY,
   },
 };
