@@ -43,7 +43,9 @@ function checkBundleSources(platform: Platform): void {
   const bundleDirectory = path.join(exportDirectory, '_expo/static/js', platform);
   const sources = readdirSync(bundleDirectory)
     .filter((fileName) => fileName.endsWith('.map'))
-    .flatMap((fileName): string[] => JSON.parse(readFileSync(path.join(bundleDirectory, fileName), 'utf8')).sources)
+    .flatMap(
+      (fileName): string[] => JSON.parse(readFileSync(path.join(bundleDirectory, fileName), 'utf8')).sources,
+    )
     .map((source) => source.replace(ROOT_DIRECTORY, ''));
 
   assert(sources.includes('/App.tsx'), `The ${platform} source map does not list /App.tsx.`);
@@ -80,7 +82,10 @@ function checkAutolinking(platform: Platform): void {
   );
   const localModules = readdirSync(path.join(ROOT_DIRECTORY, 'modules'));
   for (const name of localModules) {
-    assert(modules.some(({ packageName }) => packageName === name), `modules/${name} is not linked on ${platform}.`);
+    assert(
+      modules.some(({ packageName }) => packageName === name),
+      `modules/${name} is not linked on ${platform}.`,
+    );
   }
   console.log(`${platform}: linked ${[...REACT_NATIVE_MODULES, ...localModules].join(', ')}`);
 }

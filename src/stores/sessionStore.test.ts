@@ -26,7 +26,10 @@ async function refuseRefreshToken({ isAccountDeleted }: { isAccountDeleted: bool
 }
 
 beforeEach(async () => {
-  installFakeHttp(() => ({ status: 200, body: { userId: 'b', token: 'token-b', refreshToken: 'refresh-b' } }));
+  installFakeHttp(() => ({
+    status: 200,
+    body: { userId: 'b', token: 'token-b', refreshToken: 'refresh-b' },
+  }));
   await startSession({ userId: 'a', token: 'token-a', refreshToken: 'refresh-a' });
   useDraftStore.setState({ text: 'hello' });
   wipeFiles.mockClear();
