@@ -9,6 +9,7 @@ const transformedPackages = [
   '@notifee',
   '@shopify/flash-list',
   'axios',
+  'flag-icons',
 ];
 
 function createProject(platform) {

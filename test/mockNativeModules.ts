@@ -38,3 +38,15 @@ jest.mock(
   '../src/services/audio/playback/clipFile',
   () => jest.requireActual('./audio/fakeLibraries').clipFile,
 );
+
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
+
+// Icons render at once. Script fonts stay pending, so that no state changes after a test ends.
+jest.mock('expo-font', () => ({
+  isLoaded: () => true,
+  loadAsync: () => new Promise(() => undefined),
+  useFonts: () => [true, null],
+}));

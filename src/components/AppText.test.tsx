@@ -20,26 +20,26 @@ describe('AppText', () => {
     expect(screen.getByText('welding rod')).toBeOnTheScreen();
   });
 
-  it('writes Urdu right to left under a left-to-right interface', async () => {
+  it('writes Urdu right to left under a left-to-right interface', () => {
     render(<AppText language="ur">پلیٹ</AppText>);
 
-    expect(await screen.findByText(/پلیٹ/)).toHaveStyle({ direction: 'rtl', writingDirection: 'rtl' });
+    expect(screen.getByText(/پلیٹ/)).toHaveStyle({ direction: 'rtl', writingDirection: 'rtl' });
   });
 
-  it('keeps a code and a measurement intact inside Urdu', async () => {
+  it('keeps a code and a measurement intact inside Urdu', () => {
     render(<AppText language="ur">براہ کرم B-12 پر 3.5 mm لگائیں</AppText>);
 
-    expect(await screen.findByText(/کرم B-12 پر \u20663\.5 mm\u2069 لگائیں/)).toBeOnTheScreen();
+    expect(screen.getByText(/کرم B-12 پر \u20663\.5 mm\u2069 لگائیں/)).toBeOnTheScreen();
   });
 
-  it('gives a stacked script a taller line and no letter spacing', async () => {
+  it('gives a stacked script a taller line and no letter spacing', () => {
     render(
       <AppText language="my" variant="translation">
         မြန်မာ
       </AppText>,
     );
 
-    const style = StyleSheet.flatten((await screen.findByText('မြန်မာ')).props.style);
+    const style = StyleSheet.flatten(screen.getByText('မြန်မာ').props.style);
     expect(style.lineHeight / style.fontSize).toBeGreaterThanOrEqual(1.9);
     expect(style.letterSpacing).toBeUndefined();
   });

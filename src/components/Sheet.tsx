@@ -62,44 +62,46 @@ function PresentedSheet({
   }
 
   return (
-    <Overlay accessibilityLabel={title} onRequestClose={requestClose} isClosing={!isVisible}>
-      <BottomSheet
-        ref={sheetRef}
-        // The defaults present the whole sheet as one slider, which hides its content.
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        animationConfigs={ANIMATION_CONFIG}
-        backgroundComponent={SheetBackground}
-        // Unclips the container, which a browser would scroll to reach an autofocused input.
-        detached={Platform.OS === 'web'}
-        handleComponent={SheetHandle}
-        enableDynamicSizing={!isTall}
-        snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
-        enablePanDownToClose={!hasUnsavedChanges}
-        onClose={() => isVisible && onClose()}
-        topInset={insets.top + spacing.xxl}
-        style={{ marginHorizontal: Math.max(0, (width - sizes.maxContentWidth) / 2) }}
-      >
-        <BottomSheetScrollView
-          keyboardShouldPersistTaps="handled"
-          stickyHeaderIndices={[0]}
-          contentContainerStyle={{ paddingBottom: insets.bottom + spacing.xl }}
+    <>
+      <Overlay accessibilityLabel={title} onRequestClose={requestClose} isClosing={!isVisible}>
+        <BottomSheet
+          ref={sheetRef}
+          // The defaults present the whole sheet as one slider, which hides its content.
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          animationConfigs={ANIMATION_CONFIG}
+          backgroundComponent={SheetBackground}
+          // Unclips the container, which a browser would scroll to reach an autofocused input.
+          detached={Platform.OS === 'web'}
+          handleComponent={SheetHandle}
+          enableDynamicSizing={!isTall}
+          snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
+          enablePanDownToClose={!hasUnsavedChanges}
+          onClose={() => isVisible && onClose()}
+          topInset={insets.top + spacing.xxl}
+          style={{ marginHorizontal: Math.max(0, (width - sizes.maxContentWidth) / 2) }}
         >
-          <View>
-            <View style={styles.header}>
-              <AppText variant="title" accessibilityRole="header" numberOfLines={3} style={styles.title}>
-                {title}
-              </AppText>
-              <IconButton icon="close" accessibilityLabel={t('common.close')} onPress={requestClose} />
+          <BottomSheetScrollView
+            keyboardShouldPersistTaps="handled"
+            stickyHeaderIndices={[0]}
+            contentContainerStyle={{ paddingBottom: insets.bottom + spacing.xl }}
+          >
+            <View>
+              <View style={styles.header}>
+                <AppText variant="title" accessibilityRole="header" numberOfLines={3} style={styles.title}>
+                  {title}
+                </AppText>
+                <IconButton icon="close" accessibilityLabel={t('common.close')} onPress={requestClose} />
+              </View>
             </View>
-          </View>
-          <View style={styles.content}>
-            {children}
-            {!!footer && <View style={styles.footer}>{footer}</View>}
-          </View>
-        </BottomSheetScrollView>
-      </BottomSheet>
+            <View style={styles.content}>
+              {children}
+              {!!footer && <View style={styles.footer}>{footer}</View>}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </Overlay>
       <ConfirmDialog
         isVisible={isConfirmingDiscard}
         isDestructive
@@ -109,7 +111,7 @@ function PresentedSheet({
         onConfirm={discardChanges}
         onCancel={() => setIsConfirmingDiscard(false)}
       />
-    </Overlay>
+    </>
   );
 }
 
