@@ -3,6 +3,7 @@
 from dataclasses import fields
 
 from dev.fakes.behavior import FakeControls
+from dev.fakes.call_media import FakeCallMedia
 from dev.fakes.speech_to_text import FakeSpeechToText
 from dev.fakes.text_to_speech import FakeTextToSpeech
 from dev.fakes.translator import FakeTranslator
@@ -13,6 +14,7 @@ from maju.engines.interpretation_factory import (
     create_speech_to_text,
     create_text_to_speech,
 )
+from maju.engines.janus import create_call_media
 from maju.settings import Settings
 
 
@@ -22,6 +24,7 @@ def create_development_engines(settings: Settings) -> Engines:
     # Real translations are worth hearing, so espeak-ng speaks them even without TTS_URL.
     has_real_speech = settings.tts_url or settings.llm_url
     return Engines(
+        call_media=create_call_media(settings) or FakeCallMedia(controls),
         speech_to_text=create_speech_to_text(settings) if settings.stt_url else FakeSpeechToText(controls),
         translator=ChatTranslator(chat_client) if chat_client else FakeTranslator(controls),
         text_to_speech=create_text_to_speech(settings) if has_real_speech else FakeTextToSpeech(controls),

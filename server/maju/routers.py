@@ -3,6 +3,8 @@
 from typing import Any
 
 from maju.accounts.router import router as accounts_router
+from maju.calls.router import router as calls_router
+from maju.calls.schemas import CallClientMessage, CallServerMessage
 from maju.files.content_router import router as file_content_router
 from maju.health.router import router as health_router
 from maju.interpretation.messages import InterpreterClientMessage, InterpreterServerMessage
@@ -14,6 +16,7 @@ from maju.sync.router import router as sync_router
 
 ROUTERS = [
     accounts_router,
+    calls_router,
     file_content_router,
     health_router,
     interpretation_router,
@@ -24,6 +27,8 @@ ROUTERS = [
 
 # Schema name to type. OpenAPI has no sockets, so these are exported for the app's generated types.
 SOCKET_MESSAGE_TYPES: dict[str, Any] = {
+    "CallClientMessage": CallClientMessage,
+    "CallServerMessage": CallServerMessage,
     "InterpreterClientMessage": InterpreterClientMessage,
     "InterpreterServerMessage": InterpreterServerMessage,
     "RoomClientMessage": RoomClientMessage,

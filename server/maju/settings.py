@@ -38,6 +38,13 @@ class Settings(BaseSettings):
     storage_directory: Path = Path("storage")
     storage_quota_bytes: int = 1_000_000_000
 
+    # Calls
+    janus_url: str | None = None
+    janus_api_secret: SecretStr | None = None
+    stun_urls: CommaSeparated = []
+    turn_urls: CommaSeparated = []
+    turn_secret: SecretStr | None = None
+
     # Accounts
     secret_key: SecretStr = Field(min_length=32)
     token_lifetime_seconds: int = 900

@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 
+from maju.engines.call_media import CallMedia
 from maju.engines.speech_to_text import SpeechToText
 from maju.engines.text_to_speech import TextToSpeech
 from maju.engines.translator import Translator
@@ -12,3 +13,4 @@ class Engines:
     speech_to_text: SpeechToText
     translator: Translator
     text_to_speech: TextToSpeech
+    call_media: CallMedia | None

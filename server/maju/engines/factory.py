@@ -7,12 +7,14 @@ from maju.engines.interpretation_factory import (
     create_speech_to_text,
     create_text_to_speech,
 )
+from maju.engines.janus import create_call_media
 from maju.settings import Settings
 
 
 def create_engines(settings: Settings) -> Engines:
     chat_client = create_chat_client(settings)
     return Engines(
+        call_media=create_call_media(settings),
         speech_to_text=create_speech_to_text(settings),
         translator=ChatTranslator(chat_client),
         text_to_speech=create_text_to_speech(settings),

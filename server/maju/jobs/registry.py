@@ -2,6 +2,7 @@
 
 from datetime import timedelta
 
+from maju.calls.tasks import remove_expired_call_members
 from maju.health.tasks import record_scheduler_run
 from maju.jobs.queue import Job, PeriodicJob
 from maju.jobs.tasks import purge_consumed_messages
@@ -17,4 +18,5 @@ PERIODIC_JOBS: dict[PeriodicJob, timedelta] = {
     purge_expired_rate_windows: timedelta(minutes=10),
     record_scheduler_run: timedelta(seconds=30),
     release_timed_out_participants: timedelta(seconds=30),
+    remove_expired_call_members: timedelta(seconds=30),
 }

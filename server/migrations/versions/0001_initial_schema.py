@@ -192,6 +192,27 @@ def upgrade() -> None:
         op.f("ix_tombstones_user_id_sync_version"), "tombstones", ["user_id", "sync_version"], unique=False
     )
     op.create_table(
+        "call_members",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("call_id", sa.Uuid(), nullable=False),
+        sa.Column("room_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("is_muted", sa.Boolean(), nullable=False),
+        sa.Column("is_camera_on", sa.Boolean(), nullable=False),
+        sa.Column("joined_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_seen_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["room_id"], ["rooms.id"], name=op.f("fk_call_members_room_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_call_members_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_call_members")),
+        sa.UniqueConstraint("room_id", "user_id", name=op.f("uq_call_members_room_id_user_id")),
+    )
+    op.create_index(op.f("ix_call_members_user_id"), "call_members", ["user_id"], unique=False)
+    op.create_table(
         "participants",
         sa.Column("room_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -327,6 +348,7 @@ def downgrade() -> None:
     op.drop_table("terms")
     op.drop_table("shared_files")
     op.drop_table("participants")
+    op.drop_table("call_members")
     op.drop_table("tombstones")
     op.drop_table("sync_counters")
     op.drop_table("stored_files")
