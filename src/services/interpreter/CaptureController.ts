@@ -1,3 +1,4 @@
+import { createSerialQueue } from '../../utils/createSerialQueue';
 import {
   type CaptureErrorCode,
   getCaptureErrorCode,
@@ -10,7 +11,7 @@ import {
 } from '../audio';
 import type { Side } from './turn';
 
-export type PauseReason = 'manual' | 'interruption' | 'idle' | 'offline';
+export type PauseReason = 'manual' | 'interruption' | 'idle';
 
 export type CaptureState =
   | { status: 'off' }
@@ -30,12 +31,14 @@ interface CaptureControllerOptions {
 export class CaptureController {
   private recording: TurnRecording | null = null;
   private listener: TurnListener | null = null;
-  private lastOperation: Promise<void> = Promise.resolve();
+  private requestedSpeaker: Side | null = null;
+  private readonly enqueueOperation = createSerialQueue();
 
   constructor(private readonly options: CaptureControllerOptions) {}
 
-  /** Commits any open turn, then records `speaker` until `stopCapture`. */
+  /** Commits any open turn, then records `speaker` until `stopRecording`. */
   startRecording(speaker: Side): Promise<void> {
+    this.requestedSpeaker = speaker;
     return this.runInOrder(async () => {
       const releaseHold = playbackQueue.hold();
       try {
@@ -50,6 +53,16 @@ export class CaptureController {
         releaseHold();
       }
       return { status: 'recording', speaker };
+    });
+  }
+
+  /** Does nothing if the other side has taken the microphone, or if recording failed to start. */
+  stopRecording(speaker: Side): Promise<void> {
+    if (speaker !== this.requestedSpeaker) return Promise.resolve();
+    return this.runInOrder(async () => {
+      if (!this.recording) return null;
+      await this.releaseMicrophone();
+      return { status: 'off' };
     });
   }
 
@@ -81,15 +94,15 @@ export class CaptureController {
   }
 
   /** Serializes operations: a button can be released while the microphone is still opening. */
-  private runInOrder(operation: () => Promise<CaptureState>): Promise<void> {
-    this.lastOperation = this.lastOperation
-      .then(operation)
-      .catch((error: unknown): CaptureState => ({
-        status: 'failed',
-        errorCode: getCaptureErrorCode(error),
-      }))
-      .then((state) => this.options.onStateChange(state));
-    return this.lastOperation;
+  private runInOrder(operation: () => Promise<CaptureState | null>): Promise<void> {
+    return this.enqueueOperation(async () => {
+      try {
+        const nextState = await operation();
+        if (nextState) this.options.onStateChange(nextState);
+      } catch (error) {
+        this.options.onStateChange({ status: 'failed', errorCode: getCaptureErrorCode(error) });
+      }
+    });
   }
 
   private async releaseMicrophone(): Promise<void> {

@@ -15,7 +15,6 @@ const CONTEXT_TURN_COUNT = 4;
 export interface InterpreterSettings {
   languages: LanguagePair;
   isEarphoneMode: boolean;
-  voice: string | undefined;
   unsyncedTerms: TermPair[];
 }
 
@@ -23,6 +22,7 @@ export interface InterpreterOptions {
   connection: InterpreterConnection;
   initialTurns: Turn[];
   getSettings(): InterpreterSettings;
+  getVoice(language: LanguageCode): string | undefined;
   /** Synthesizes a translation for replay when its clips are no longer in memory. */
   loadClip(text: string, language: LanguageCode): Promise<Clip | null>;
   onTurnsChange(turns: Turn[]): void;
@@ -193,7 +193,9 @@ export class Interpreter {
   }
 
   private getTurnFields(turnId: string | undefined) {
-    const { voice, unsyncedTerms } = this.options.getSettings();
+    const { languages, unsyncedTerms } = this.options.getSettings();
+    // The target may be undetected yet. The server ignores a voice that the target lacks.
+    const voice = this.options.getVoice(languages.own) ?? this.options.getVoice(languages.facing);
     const context: ContextTurn[] = this.turns
       .getTurnsBefore(turnId)
       .flatMap(({ direction, text }) =>

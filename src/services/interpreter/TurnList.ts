@@ -50,6 +50,7 @@ export class TurnList {
     const turn: Turn = {
       ...PENDING_FIELDS,
       id: turnId,
+      sequenceNumber: (this.turns.at(-1)?.sequenceNumber ?? 0) + 1,
       direction: null,
       text: '',
       hasAudio: samples !== undefined,

@@ -7,7 +7,7 @@ export const RESULT_TIMEOUT_MS = 15_000;
 export interface TurnRequestListener {
   onResult(result: TurnResult): void;
   /** The connection closed or timed out before the last result. */
-  onError(code: 'network_error' | 'timeout'): void;
+  onError(code: 'network' | 'timeout'): void;
 }
 
 type MessageFields<Message> = Omit<Message, 'type' | 'turnId'>;
@@ -27,7 +27,10 @@ export class TurnRequest {
   constructor(private readonly connection: InterpreterConnection) {
     this.turnId = connection.registerTurn({
       onResult: (result) => this.handleResult(result),
-      onDisconnect: () => this.fail('network_error'),
+      onDisconnect: () => {
+ this.close();
+ this.listener?.onError('network');
+ },
     });
   }
 
@@ -96,13 +99,10 @@ export class TurnRequest {
     clearTimeout(this.timeoutId);
     this.timeoutId = setTimeout(() => {
       this.cancel();
+      // A stalled socket reports no error, and the retry must not reuse it.
+      this.connection.disconnectIfIdle();
       this.listener?.onError('timeout');
     }, RESULT_TIMEOUT_MS);
-  }
-
-  private fail(code: 'network_error'): void {
-    this.close();
-    this.listener?.onError(code);
   }
 
   private close(): void {

@@ -16,6 +16,7 @@ const directionSchema = z.object({
 
 export const turnSchema = z.object({
   id: z.string(),
+  sequenceNumber: z.number(),
   /** `null` until the spoken language of a hands-free turn is detected. */
   direction: directionSchema.nullable(),
   status: z.enum(['pending', 'done', 'failed', 'stopped']),
@@ -50,9 +51,7 @@ export function getDirection(languages: LanguagePair, speaker: Side): Direction 
 
 /** Audio and requests do not survive a restart: a pending turn can be retried only from its text. */
 export function restoreTurns(storedTurns: Turn[]): Turn[] {
-  return storedTurns
-    .filter((turn) => turn.text !== '')
-    .map((turn) => ({
+  return storedTurns.map((turn) => ({
       ...turn,
       hasAudio: false,
       status: turn.status === 'pending' ? 'stopped' : turn.status,
