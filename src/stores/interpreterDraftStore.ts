@@ -33,10 +33,6 @@ export function discardDraft(): void {
   setDraftTurns([]);
 }
 
-export function countTranscribedTurns(turns: Turn[]): number {
-  return turns.filter((turn) => turn.text !== '').length;
-}
-
 /** Returns the languages of the last turn whose direction is known. */
 export function getDraftLanguages(turns: Turn[]): LanguagePair | null {
   const direction = turns.findLast((turn) => turn.direction)?.direction;

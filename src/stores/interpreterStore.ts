@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 
+import { getErrorCode } from '../api/ApiError';
 import { translateText } from '../api/generated';
 import { preloadVoiceDetector } from '../services/audio';
 import { CaptureController, type CaptureState, type PauseReason } from '../services/interpreter/CaptureController';
@@ -17,7 +18,7 @@ import { registerUserStore } from './userStores';
 export type BackTranslation = {
   /** The translation that was checked. A corrected turn no longer matches it. */
   checkedText: string;
-} & ({ status: 'pending' | 'failed' } | { status: 'done'; text: string });
+} & ({ status: 'pending' } | { status: 'failed'; errorCode: string } | { status: 'done'; text: string });
 
 interface InterpreterState {
   capture: CaptureState;
@@ -98,6 +99,20 @@ export function getInterpreter(): Interpreter | undefined {
   return session?.interpreter;
 }
 
+/** Translates typed text as a new turn, or as the correction of `turnId`. */
+export function submitText(side: Side, text: string, turnId?: string): void {
+  // Typing is the way around a microphone failure, so the turn replaces its explanation.
+  useInterpreterStore.setState(({ capture }) => ({
+    capture: capture.status === 'failed' ? { status: 'off' } : capture,
+    noSpeechSide: null,
+  }));
+  if (turnId === undefined) {
+    session?.interpreter.addTypedTurn(side, text);
+  } else {
+    session?.interpreter.correctTurn(turnId, side, text);
+  }
+}
+
 export function startRecording(speaker: Side): void {
   void captureController.startRecording(speaker);
 }
@@ -147,7 +162,7 @@ export async function translateBack({ id, direction, translation }: Turn): Promi
       body: { text: translation, source: direction.target, targets: [direction.source], applyTerms: false },
     });
     setBackTranslation(id, { checkedText: translation, status: 'done', text: data.translations[direction.source] });
-  } catch {
-    setBackTranslation(id, { checkedText: translation, status: 'failed' });
+  } catch (error) {
+    setBackTranslation(id, { checkedText: translation, status: 'failed', errorCode: getErrorCode(error) });
   }
 }

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import { Chip } from '../../../components/Chip';
+import { useActivePlayback } from '../../../hooks/useActivePlayback';
+import type { Turn } from '../../../services/interpreter/turn';
+import { getInterpreter, translateBack, useInterpreterStore } from '../../../stores/interpreterStore';
+import { styles } from '../styles/FaceToFaceScreen.styles';
+
+export function TurnActions({ turn, onEdit }: { turn: Turn; onEdit: () => void }) {
+  const { t } = useTranslation();
+  const isHandsFree = useInterpreterStore((state) => state.isHandsFree);
+  const playingTurnId = useActivePlayback()?.groupId;
+  const isDone = turn.status === 'done';
+  const canStop = turn.status === 'pending' || playingTurnId === turn.id;
+  const reverseChip = turn.hasAudio && turn.direction && (
+    <Chip icon="swap-vertical" label={t('interpreter.turn.reverse')} onPress={() => getInterpreter()?.reverseTurn(turn.id)} />
+  );
+
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.actions} contentContainerStyle={styles.actionsContent}>
+      {canStop && <Chip icon="stop" label={t('common.stop')} onPress={() => getInterpreter()?.stopTurn(turn.id)} />}
+      {!canStop && isDone && (
+        <Chip icon="volume-high" label={t('interpreter.turn.replay')} onPress={() => getInterpreter()?.replayTurn(turn.id)} />
+      )}
+      {/* Only hands-free mode guesses the language, so there the correction needs no scrolling. */}
+      {isHandsFree && reverseChip}
+      {isDone && <Chip icon="return-down-back" label={t('interpreter.turn.checkMeaning')} onPress={() => translateBack(turn)} />}
+      <Chip icon="create-outline" label={t('common.edit')} onPress={onEdit} />
+      {!isHandsFree && reverseChip}
+      <Chip icon="trash-outline" label={t('common.remove')} onPress={() => getInterpreter()?.removeTurn(turn.id)} />
+    </ScrollView>
+  );
+}

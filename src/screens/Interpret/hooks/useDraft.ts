@@ -1,0 +1,22 @@
+import { useRef } from 'react';
+
+import { haptics } from '../../../services/feedback/haptics';
+import { saveDraft, useInterpreterDraftStore } from '../../../stores/interpreterDraftStore';
+
+export function useDraft() {
+  const turns = useInterpreterDraftStore((state) => state.turns);
+  const isSavingRef = useRef(false);
+
+  async function saveAsNote(onSaved: (conversationId: string) => void): Promise<void> {
+    if (isSavingRef.current) return;
+    isSavingRef.current = true;
+    // The storage layer shows a failed write, and the draft is kept.
+    const conversationId = await saveDraft().catch(() => null);
+    isSavingRef.current = false;
+    if (conversationId === null) return;
+    haptics.confirmSuccess();
+    onSaved(conversationId);
+  }
+
+  return { turns, hasDraft: turns.some((turn) => turn.text !== ''), saveAsNote };
+}
