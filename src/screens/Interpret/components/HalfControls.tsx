@@ -60,17 +60,16 @@ function TapControls({ side, onType }: ModeControlsProps) {
   );
 }
 
-function HandsFreeButton({ side }: { side: Side }) {
+function HandsFreeButton() {
   const { t } = useTranslation();
   const status = useInterpreterStore((state) => state.capture.status);
-  const color = SIDE_COLORS[side];
   switch (status) {
     case 'hearing':
-      return <IconButton icon="checkmark" variant="primary" color={color} accessibilityLabel={t('interpreter.controls.finish')} onPress={finishTurn} />;
+      return <IconButton icon="checkmark" variant="primary" accessibilityLabel={t('interpreter.controls.finish')} onPress={finishTurn} />;
     case 'off':
     case 'paused':
     case 'failed':
-      return <IconButton icon="play" variant="primary" color={color} accessibilityLabel={t('common.resume')} onPress={resumeListening} />;
+      return <IconButton icon="play" variant="primary" accessibilityLabel={t('common.resume')} onPress={resumeListening} />;
     default:
       return <IconButton icon="pause" accessibilityLabel={t('common.pause')} isDisabled={status !== 'listening'} onPress={() => pauseCapture('manual')} />;
   }
@@ -84,7 +83,7 @@ function HandsFreeControls({ side, onType }: ModeControlsProps) {
       </View>
       <View style={styles.controlsEnd}>
         <TypeButton onPress={onType} />
-        <HandsFreeButton side={side} />
+        <HandsFreeButton />
       </View>
     </>
   );

@@ -8,13 +8,14 @@ import { Card } from '../../../components/Card';
 import { Flag } from '../../../components/Flag';
 import { Icon, type IconName } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
+import type { LanguageNote } from '../../../components/LanguageGrid';
 import { Touchable } from '../../../components/Touchable';
 import { type LanguageCode, LANGUAGES } from '../../../constants/languages';
 import { colors, gradients } from '../../../constants/theme';
 import type { Side } from '../../../services/interpreter/turn';
 import { useConnectivityStore } from '../../../stores/connectivityStore';
 import { swapLanguages, useLanguagePair } from '../../../stores/interpreterPreferencesStore';
-import { type LanguageNote, useLanguageNotes } from '../hooks/useLanguageNotes';
+import { useLanguageNotes } from '../hooks/useLanguageNotes';
 import { styles } from '../styles/InterpretScreen.styles';
 import { SideLanguagePicker } from './SideLanguagePicker';
 

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 
-import { Chip } from '../../../components/Chip';
+import { Chip, ChipRow } from '../../../components/Chip';
 import { useActivePlayback } from '../../../hooks/useActivePlayback';
 import type { Turn } from '../../../services/interpreter/turn';
 import { getInterpreter, translateBack, useInterpreterStore } from '../../../stores/interpreterStore';
@@ -18,7 +17,7 @@ export function TurnActions({ turn, onEdit }: { turn: Turn; onEdit: () => void }
   );
 
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.actions} contentContainerStyle={styles.actionsContent}>
+    <ChipRow style={styles.actions}>
       {canStop && <Chip icon="stop" label={t('common.stop')} onPress={() => getInterpreter()?.stopTurn(turn.id)} />}
       {!canStop && isDone && (
         <Chip icon="volume-high" label={t('interpreter.turn.replay')} onPress={() => getInterpreter()?.replayTurn(turn.id)} />
@@ -29,6 +28,6 @@ export function TurnActions({ turn, onEdit }: { turn: Turn; onEdit: () => void }
       <Chip icon="create-outline" label={t('common.edit')} onPress={onEdit} />
       {!isHandsFree && reverseChip}
       <Chip icon="trash-outline" label={t('common.remove')} onPress={() => getInterpreter()?.removeTurn(turn.id)} />
-    </ScrollView>
+    </ChipRow>
   );
 }

@@ -1,7 +1,6 @@
+import type { LanguageNote } from '../../../components/LanguageGrid';
 import type { LanguageCode } from '../../../constants/languages';
 import { getSpeechOutput, isRecognitionWeak, useCapabilitiesStore } from '../../../stores/capabilitiesStore';
-
-export type LanguageNote = 'textOnly' | 'phoneVoice' | 'weakRecognition';
 
 /** Returns a function that lists a language's limits. A language with a server voice has no voice note. */
 export function useLanguageNotes(): (language: LanguageCode) => LanguageNote[] {

@@ -20,8 +20,7 @@ export const styles = StyleSheet.create({
   centeredContent: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
   prompt: { gap: spacing.xs },
   turnList: { flexGrow: 1, justifyContent: 'flex-end', gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
-  actions: { flexGrow: 0, flexShrink: 0, marginTop: spacing.xs },
-  actionsContent: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
+  actions: { marginHorizontal: 0, marginTop: spacing.xs },
 
   status: { minHeight: 20, justifyContent: 'center', paddingHorizontal: spacing.gutter },
   controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
