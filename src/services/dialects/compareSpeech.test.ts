@@ -1,12 +1,12 @@
-import { compareSpeech, type MarkedSegment } from './compareSpeech';
+import { compareSpeech, type MarkedText } from './compareSpeech';
 import type { DialectPhrase } from './dialects';
 
 function buildPhrase(fields: Omit<DialectPhrase, 'id' | 'meaningId'>): DialectPhrase {
   return { id: 'test.phrase', meaningId: 'phrase', ...fields };
 }
 
-function getDifferences(segments: MarkedSegment[]): string[] {
-  return segments.filter((segment) => segment.isDifferent).map((segment) => segment.text);
+function getDifferences({ text, differentRanges }: MarkedText): string[] {
+  return differentRanges.map(({ start, end }) => text.slice(start, end));
 }
 
 describe('Korean', () => {
@@ -27,8 +27,8 @@ describe('Korean', () => {
   it('marks the differing syllable in both texts', () => {
     const comparison = compareSpeech(phrase, '어디 가노');
 
-    expect(getDifferences(comparison.expectedSegments)).toEqual(['데']);
-    expect(getDifferences(comparison.transcriptSegments)).toEqual(['디']);
+    expect(getDifferences(comparison.expected)).toEqual(['데']);
+    expect(getDifferences(comparison.transcript)).toEqual(['디']);
   });
 
   it('reports a transcript in the standard form', () => {
@@ -64,7 +64,7 @@ describe('Japanese', () => {
   it('marks a kanji whose reading was not heard', () => {
     const comparison = compareSpeech(phrase, 'このいす、とっとうと');
 
-    expect(getDifferences(comparison.expectedSegments)).toEqual(['席']);
+    expect(getDifferences(comparison.expected)).toEqual(['席']);
   });
 });
 
@@ -83,7 +83,7 @@ describe('English', () => {
     const comparison = compareSpeech(phrase, "I'm fixing to live.");
 
     expect(comparison.closeness).toBe('close');
-    expect(getDifferences(comparison.transcriptSegments)).toEqual(['live']);
+    expect(getDifferences(comparison.transcript)).toEqual(['live']);
   });
 
   it('accepts an alternative spelling', () => {

@@ -1,9 +1,10 @@
+import type { TextRange } from '../../utils/textSegments';
 import { type ComparisonUnit, splitIntoUnits } from './comparisonUnits';
 import { type DialectPhrase, DIALECT_LANGUAGES } from './dialects';
 
-export interface MarkedSegment {
+export interface MarkedText {
   text: string;
-  isDifferent: boolean;
+  differentRanges: TextRange[];
 }
 
 /** `standardForm`: the transcript is the standard wording, which transcribers often substitute. */
@@ -13,8 +14,8 @@ export interface SpeechComparison {
   /** From 0 (no common symbol) to 1 (identical symbols). */
   similarity: number;
   closeness: Closeness;
-  expectedSegments: MarkedSegment[];
-  transcriptSegments: MarkedSegment[];
+  expected: MarkedText;
+  transcript: MarkedText;
 }
 
 const MIN_CLOSE_SIMILARITY = 0.7;
@@ -38,20 +39,18 @@ function alignSymbols(left: string[], right: string[]): [number, number][] {
   return previousRow.at(-1) ?? [];
 }
 
-function markUnits(units: ComparisonUnit[], matchedIndexes: number[]): MarkedSegment[] {
-  const segments: MarkedSegment[] = [];
+function markUnits(units: ComparisonUnit[], matchedIndexes: number[]): MarkedText {
+  const markedText: MarkedText = { text: '', differentRanges: [] };
   let symbolOffset = 0;
   for (const { text, symbols } of units) {
-    const isDifferent = symbols.some((_, index) => !matchedIndexes.includes(symbolOffset + index));
-    symbolOffset += symbols.length;
-    const lastSegment = segments.at(-1);
-    if (lastSegment?.isDifferent === isDifferent) {
-      lastSegment.text += text;
-    } else {
-      segments.push({ text, isDifferent });
+    const start = markedText.text.length;
+    if (symbols.some((_, index) => !matchedIndexes.includes(symbolOffset + index))) {
+      markedText.differentRanges.push({ start, end: start + text.length });
     }
+    markedText.text += text;
+    symbolOffset += symbols.length;
   }
-  return segments;
+  return markedText;
 }
 
 function compareUnits(expectedUnits: ComparisonUnit[], transcriptUnits: ComparisonUnit[]) {
@@ -60,11 +59,11 @@ function compareUnits(expectedUnits: ComparisonUnit[], transcriptUnits: Comparis
   const matches = alignSymbols(expectedSymbols, transcriptSymbols);
   return {
     similarity: matches.length / Math.max(expectedSymbols.length, transcriptSymbols.length),
-    expectedSegments: markUnits(
+    expected: markUnits(
       expectedUnits,
       matches.map(([expectedIndex]) => expectedIndex),
     ),
-    transcriptSegments: markUnits(
+    transcript: markUnits(
       transcriptUnits,
       matches.map(([, transcriptIndex]) => transcriptIndex),
     ),

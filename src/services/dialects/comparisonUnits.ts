@@ -50,11 +50,19 @@ function getLongVowel(previousKana: string | undefined): string {
   return entry?.[0] ?? LONG_VOWEL_MARK;
 }
 
-function splitJapanese(text: string, readings: Record<string, string>): ComparisonUnit[] {
+/** Splits `text` into the keys of `readings`, longest first, and single characters. */
+function splitAtKanjiWords(text: string, readings: Record<string, string>): string[] {
   const kanjiWords = Object.keys(readings).sort((left, right) => right.length - left.length);
-  const pieces = text.match(new RegExp([...kanjiWords, '[^]'].join('|'), 'gu')) ?? [];
+  return text.match(new RegExp([...kanjiWords, '.'].join('|'), 'gu')) ?? [];
+}
+
+export function getKanaReading(text: string, readings: Record<string, string> = {}): string {
+  return splitAtKanjiWords(text, readings).map((piece) => readings[piece] ?? piece).join('');
+}
+
+function splitJapanese(text: string, readings: Record<string, string>): ComparisonUnit[] {
   const units: ComparisonUnit[] = [];
-  for (const piece of pieces) {
+  for (const piece of splitAtKanjiWords(text, readings)) {
     const kana =
       piece === LONG_VOWEL_MARK
         ? getLongVowel(units.at(-1)?.symbols.at(-1))

@@ -31,3 +31,7 @@ export interface DialectPhrase {
   /** A recording by a regional speaker. Without one, `dialectText` is synthesized. */
   audioUrl?: string;
 }
+
+export function isDialect(value: unknown): value is Dialect {
+  return DIALECTS.some((dialect) => dialect === value);
+}
