@@ -1,7 +1,16 @@
 import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
 
+import { lazyScreen } from './lazyScreen';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
+
+const FaceToFaceScreen = lazyScreen(
+  () => import('../screens/Interpret/FaceToFaceScreen'),
+  'FaceToFaceScreen',
+  { isPrefetched: true },
+);
+const DialectsScreen = lazyScreen(() => import('../screens/Dialects/DialectsScreen'), 'DialectsScreen');
+const DialectScreen = lazyScreen(() => import('../screens/Dialects/DialectScreen'), 'DialectScreen');
 
 const Stack = createStackNavigator<RootStackParamList>();
 
@@ -12,6 +21,9 @@ export function RootNavigator() {
   return (
     <Stack.Navigator screenOptions={screenOptions}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="FaceToFace" component={FaceToFaceScreen} options={{ gestureEnabled: false }} />
+      <Stack.Screen name="Dialects" component={DialectsScreen} />
+      <Stack.Screen name="Dialect" component={DialectScreen} />
     </Stack.Navigator>
   );
 }

@@ -11,9 +11,13 @@ export const linking: LinkingOptions<RootStackParamList> = {
     screens: {
       Tabs: {
         screens: {
+          Interpret: '',
           Settings: 'settings',
         },
       },
+      FaceToFace: 'face-to-face',
+      Dialects: 'dialects',
+      Dialect: 'dialects/:dialect',
     },
   },
 };

@@ -3,11 +3,15 @@ import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigat
 import type { StackScreenProps } from '@react-navigation/stack';
 
 export type TabParamList = {
+  Interpret: undefined;
   Settings: undefined;
 };
 
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  FaceToFace: undefined;
+  Dialects: undefined;
+  Dialect: { dialect: string };
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = StackScreenProps<

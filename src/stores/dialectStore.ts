@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
-import { transcribeAudio } from '../api/generated';
-import { type Clip, playbackQueue, type PlaybackResult, toPcmBytes } from '../services/audio';
+import { type Clip, playbackQueue, type PlaybackResult, transcribeSamples } from '../services/audio';
 import { compareSpeech, type SpeechComparison } from '../services/dialects/compareSpeech';
 import { DIALECT_LANGUAGES, type DialectPhrase } from '../services/dialects/dialects';
 import { createPersistedStore } from './createPersistedStore';
@@ -33,15 +32,15 @@ export function playPhrase(phrase: DialectPhrase, speed: number): Promise<Playba
 }
 
 /** Transcribes an attempt and records the progress. Resolves to null when there was no speech. */
-export async function checkAttempt(phrase: DialectPhrase, samples: Int16Array): Promise<SpeechComparison | null> {
+export async function checkAttempt(
+  phrase: DialectPhrase,
+  samples: Int16Array,
+): Promise<SpeechComparison | null> {
   if (samples.length === 0) return null;
-  const { data } = await transcribeAudio({
-    query: { languages: [DIALECT_LANGUAGES[phrase.dialect]] },
-    body: toPcmBytes(samples),
-  });
-  if (data.text === '') return null;
+  const { text } = await transcribeSamples(samples, { languages: [DIALECT_LANGUAGES[phrase.dialect]] });
+  if (text === '') return null;
 
-  const comparison = compareSpeech(phrase, data.text);
+  const comparison = compareSpeech(phrase, text);
   if (comparison.closeness !== 'different') {
     useDialectStore.setState((state) => ({
       practicedPhraseIds: [...new Set([...state.practicedPhraseIds, phrase.id])],

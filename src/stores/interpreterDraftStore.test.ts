@@ -1,4 +1,13 @@
-import { fakeServer, getTurns, KOREAN_ANSWER, recordSpeech, restartApp, settle, setUpUser, tearDownUser } from '../../test/interpreter/session';
+import {
+  fakeServer,
+  getTurns,
+  KOREAN_ANSWER,
+  recordSpeech,
+  restartApp,
+  settle,
+  setUpUser,
+  tearDownUser,
+} from '../../test/interpreter/session';
 import { discardDraft, saveDraft } from './interpreterDraftStore';
 import { getInterpreter, openSession, submitText } from './interpreterStore';
 import { saveConversation } from './notesStore';
@@ -61,7 +70,9 @@ it('saves the draft as a one-phone conversation and clears it', async () => {
   expect(saveConversation).toHaveBeenCalledWith({
     mode: 'onePhone',
     languages: ['ko', 'en'],
-    utterances: [expect.objectContaining({ sourceLang: 'ko', text: '안녕하세요.', translations: { en: 'Hello.' } })],
+    utterances: [
+      expect.objectContaining({ sourceLang: 'ko', text: '안녕하세요.', translations: { en: 'Hello.' } }),
+    ],
   });
   expect(getTurns()).toEqual([]);
 });

@@ -1,7 +1,12 @@
 import { z } from 'zod';
 
 import type { LanguageCode } from '../constants/languages';
-import { getOppositeSide, type LanguagePair, languagePairSchema, type Side } from '../services/interpreter/turn';
+import {
+  getOppositeSide,
+  type LanguagePair,
+  languagePairSchema,
+  type Side,
+} from '../services/interpreter/turn';
 import { createPersistedStore } from './createPersistedStore';
 import { usePreferencesStore } from './preferencesStore';
 
@@ -61,7 +66,10 @@ export function selectLanguage(side: Side, language: LanguageCode): void {
 
 export function addRecentPair(pair: LanguagePair): void {
   useInterpreterPreferencesStore.setState(({ recentPairs }) => ({
-    recentPairs: [pair, ...recentPairs.filter((other) => !hasSameLanguages(other, pair))].slice(0, MAX_RECENT_PAIR_COUNT),
+    recentPairs: [pair, ...recentPairs.filter((other) => !hasSameLanguages(other, pair))].slice(
+      0,
+      MAX_RECENT_PAIR_COUNT,
+    ),
   }));
 }
 

@@ -1,6 +1,16 @@
 import { fakeDevice } from '../../test/audio/fakeDevice';
 import { createSpeech } from '../../test/audio/signals';
-import { ENGLISH_ANSWER, fakeServer, getSpokenTexts, getTurns, KOREAN_ANSWER, recordSpeech, settle, setUpUser, tearDownUser } from '../../test/interpreter/session';
+import {
+  ENGLISH_ANSWER,
+  fakeServer,
+  getSpokenTexts,
+  getTurns,
+  KOREAN_ANSWER,
+  recordSpeech,
+  settle,
+  setUpUser,
+  tearDownUser,
+} from '../../test/interpreter/session';
 import { toSampleCount } from '../services/audio';
 import { HEARTBEAT_INTERVAL_MS } from '../services/interpreter/InterpreterConnection';
 import { RESULT_TIMEOUT_MS } from '../services/interpreter/TurnRequest';
@@ -104,7 +114,12 @@ describe('engine failures', () => {
     await recordSpeech('own');
     const run = fakeServer.socket.getLastCommittedRun();
     await fakeServer.socket.receiveTranscript(run, KOREAN_ANSWER);
-    await fakeServer.socket.receive({ ...run, type: 'failed', stage: 'translation', code: 'engine_unavailable' });
+    await fakeServer.socket.receive({
+      ...run,
+      type: 'failed',
+      stage: 'translation',
+      code: 'engine_unavailable',
+    });
     expect(getTurns()).toMatchObject([{ status: 'failed', text: '안녕하세요.' }]);
 
     await retryFirstTurn();

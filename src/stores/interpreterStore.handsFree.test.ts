@@ -1,7 +1,25 @@
 import { fakeDevice } from '../../test/audio/fakeDevice';
 import { createSilence, createSpeech } from '../../test/audio/signals';
-import { ENGLISH_ANSWER, fakeServer, getSpokenTexts, getTurns, KOREAN_ANSWER, settle, setUpUser, speakHandsFree, tearDownUser } from '../../test/interpreter/session';
-import { finishTurn, getInterpreter, openSession, resumeListening, toggleEarphoneMode, toggleHandsFree, useInterpreterStore } from './interpreterStore';
+import {
+  ENGLISH_ANSWER,
+  fakeServer,
+  getSpokenTexts,
+  getTurns,
+  KOREAN_ANSWER,
+  settle,
+  setUpUser,
+  speakHandsFree,
+  tearDownUser,
+} from '../../test/interpreter/session';
+import {
+  finishTurn,
+  getInterpreter,
+  openSession,
+  resumeListening,
+  toggleEarphoneMode,
+  toggleHandsFree,
+  useInterpreterStore,
+} from './interpreterStore';
 
 jest.mock('../api/openSocket');
 
@@ -77,7 +95,9 @@ describe('turns', () => {
 
     const [guess, reversal] = fakeServer.socket.getMessages('start');
     expect(reversal.source).toBe('en');
-    expect(fakeServer.socket.getAudioSampleCount(reversal.turnId)).toBe(fakeServer.socket.getAudioSampleCount(guess.turnId));
+    expect(fakeServer.socket.getAudioSampleCount(reversal.turnId)).toBe(
+      fakeServer.socket.getAudioSampleCount(guess.turnId),
+    );
     expect(getTurns()).toMatchObject([{ direction: { speaker: 'facing' }, text: 'Thank you.' }]);
   });
 });

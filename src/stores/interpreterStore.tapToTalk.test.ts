@@ -1,9 +1,27 @@
 import { fakeDevice } from '../../test/audio/fakeDevice';
 import { createSilence, createSpeech } from '../../test/audio/signals';
-import { ENGLISH_ANSWER, fakeServer, getSpokenTexts, getTurns, KOREAN_ANSWER, recordSpeech, settle, setUpUser, tearDownUser } from '../../test/interpreter/session';
+import {
+  ENGLISH_ANSWER,
+  fakeServer,
+  getSpokenTexts,
+  getTurns,
+  KOREAN_ANSWER,
+  recordSpeech,
+  settle,
+  setUpUser,
+  tearDownUser,
+} from '../../test/interpreter/session';
 import { toSampleCount } from '../services/audio';
 import { RETAINED_AUDIO_TURN_COUNT } from '../services/interpreter/TurnList';
-import { closeSession, getInterpreter, openSession, startRecording, stopRecording, submitText, useInterpreterStore } from './interpreterStore';
+import {
+  closeSession,
+  getInterpreter,
+  openSession,
+  startRecording,
+  stopRecording,
+  submitText,
+  useInterpreterStore,
+} from './interpreterStore';
 
 jest.mock('../api/openSocket');
 
@@ -60,7 +78,9 @@ describe('recording', () => {
   it('splits 70 s of speech into two turns without losing audio', async () => {
     await recordSpeech('own', 70_016);
 
-    const sampleCounts = fakeServer.socket.getMessages('commit').map(({ turnId }) => fakeServer.socket.getAudioSampleCount(turnId));
+    const sampleCounts = fakeServer.socket
+      .getMessages('commit')
+      .map(({ turnId }) => fakeServer.socket.getAudioSampleCount(turnId));
     expect(sampleCounts).toHaveLength(2);
     expect(sampleCounts[0] + sampleCounts[1]).toBe(toSampleCount(70_016));
   });
@@ -100,7 +120,10 @@ describe('recording', () => {
   it('records after a denied permission is granted, without a restart', async () => {
     fakeDevice.isPermissionGranted = false;
     await recordSpeech('own');
-    expect(useInterpreterStore.getState().capture).toEqual({ status: 'failed', errorCode: 'permission_denied' });
+    expect(useInterpreterStore.getState().capture).toEqual({
+      status: 'failed',
+      errorCode: 'permission_denied',
+    });
 
     fakeDevice.isPermissionGranted = true;
     await recordSpeech('own');
@@ -174,7 +197,9 @@ describe('order', () => {
     submitText('own', '안녕하세요.');
     await recordSpeech('facing');
 
-    expect(fakeServer.socket.getMessages('start')[0].context).toEqual([{ language: 'ko', text: '안녕하세요.' }]);
+    expect(fakeServer.socket.getMessages('start')[0].context).toEqual([
+      { language: 'ko', text: '안녕하세요.' },
+    ]);
   });
 });
 
@@ -211,7 +236,9 @@ describe('actions on a turn', () => {
     await fakeServer.socket.answer(KOREAN_ANSWER);
     submitText('facing', '안녕히 가세요.', getTurns()[0].id);
 
-    expect(fakeServer.socket.getMessages('text')).toMatchObject([{ text: '안녕히 가세요.', source: 'ko', target: 'en' }]);
+    expect(fakeServer.socket.getMessages('text')).toMatchObject([
+      { text: '안녕히 가세요.', source: 'ko', target: 'en' },
+    ]);
     expect(getTurns()).toMatchObject([{ text: '안녕히 가세요.', translation: '', status: 'pending' }]);
   });
 

@@ -3,7 +3,11 @@ import { create } from 'zustand';
 import { getErrorCode } from '../api/ApiError';
 import { translateText } from '../api/generated';
 import { preloadVoiceDetector } from '../services/audio';
-import { CaptureController, type CaptureState, type PauseReason } from '../services/interpreter/CaptureController';
+import {
+  CaptureController,
+  type CaptureState,
+  type PauseReason,
+} from '../services/interpreter/CaptureController';
 import { Interpreter } from '../services/interpreter/Interpreter';
 import { InterpreterConnection } from '../services/interpreter/InterpreterConnection';
 import type { Side, Turn } from '../services/interpreter/turn';
@@ -161,7 +165,11 @@ export async function translateBack({ id, direction, translation }: Turn): Promi
     const { data } = await translateText({
       body: { text: translation, source: direction.target, targets: [direction.source], applyTerms: false },
     });
-    setBackTranslation(id, { checkedText: translation, status: 'done', text: data.translations[direction.source] });
+    setBackTranslation(id, {
+      checkedText: translation,
+      status: 'done',
+      text: data.translations[direction.source],
+    });
   } catch (error) {
     setBackTranslation(id, { checkedText: translation, status: 'failed', errorCode: getErrorCode(error) });
   }

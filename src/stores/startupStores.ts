@@ -3,5 +3,8 @@
  * and those with a `wipe` or `transfer` step, which must run even if their screen never opened.
  */
 import './capabilitiesStore';
+import './dialectStore';
+import './interpreterDraftStore';
+import './interpreterPreferencesStore';
 import './profileStore';
 import './speechStore';

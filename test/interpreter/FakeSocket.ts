@@ -48,7 +48,9 @@ export class FakeSocket {
   /** Returns the run of the last `commit` or `text` message. */
   getLastCommittedRun(): RunId {
     const textRuns = this.getMessages('text').map(({ turnId }) => ({ turnId, run: 0 }));
-    return [...this.getMessages('commit'), ...textRuns].reduce((last, run) => (run.turnId > last.turnId ? run : last));
+    return [...this.getMessages('commit'), ...textRuns].reduce((last, run) =>
+      run.turnId > last.turnId ? run : last,
+    );
   }
 
   getAudioSampleCount(turnId: number): number {
@@ -63,8 +65,19 @@ export class FakeSocket {
     await flushPromises();
   }
 
-  async receiveTranscript({ turnId, run }: RunId, { text, source, target, sentences }: ScriptedAnswer): Promise<void> {
-    await this.receive({ type: 'transcript', turnId, run, text, source, target, sentenceCount: sentences.length });
+  async receiveTranscript(
+    { turnId, run }: RunId,
+    { text, source, target, sentences }: ScriptedAnswer,
+  ): Promise<void> {
+    await this.receive({
+      type: 'transcript',
+      turnId,
+      run,
+      text,
+      source,
+      target,
+      sentenceCount: sentences.length,
+    });
   }
 
   async receiveSentence({ turnId, run }: RunId, answer: ScriptedAnswer, index: number): Promise<void> {
@@ -73,7 +86,14 @@ export class FakeSocket {
     const { speechStatus: status = 'ready' } = answer;
     const defaults = { separator: index === 0 ? '' : ' ', termRanges: [], hasNumberMismatch: false };
     await this.receive({ ...defaults, ...sentence, type: 'sentence', turnId, run, index });
-    await this.receive({ type: 'speech', turnId, run, index, status, mimeType: status === 'ready' ? 'audio/wav' : null });
+    await this.receive({
+      type: 'speech',
+      turnId,
+      run,
+      index,
+      status,
+      mimeType: status === 'ready' ? 'audio/wav' : null,
+    });
     if (status === 'ready') this.onmessage?.({ data: new Uint8Array(Buffer.from(sentence.text)).buffer });
     await flushPromises();
   }

@@ -14,8 +14,18 @@ import { FakeSocket, type ScriptedAnswer } from './FakeSocket';
 const USER_ID = 'user-1';
 const TURN_ENDING_SILENCE_MS = 1_400;
 
-export const KOREAN_ANSWER: ScriptedAnswer = { text: '안녕하세요.', source: 'ko', target: 'en', sentences: ['Hello.'] };
-export const ENGLISH_ANSWER: ScriptedAnswer = { text: 'Thank you.', source: 'en', target: 'ko', sentences: ['감사합니다.'] };
+export const KOREAN_ANSWER: ScriptedAnswer = {
+  text: '안녕하세요.',
+  source: 'ko',
+  target: 'en',
+  sentences: ['Hello.'],
+};
+export const ENGLISH_ANSWER: ScriptedAnswer = {
+  text: 'Thank you.',
+  source: 'en',
+  target: 'ko',
+  sentences: ['감사합니다.'],
+};
 
 /** `socket` is the most recently opened one. */
 export const fakeServer = { socket: new FakeSocket(), isReachable: true };

@@ -21,7 +21,13 @@ export function DialectScreen({ navigation, route }: RootScreenProps<'Dialect'>)
     );
   }
 
-  const header = <ScreenHeader title={t(`dialects.names.${dialect}`)} subtitle={t(`languages.${DIALECT_LANGUAGES[dialect]}`)} onBack={goBack} />;
+  const header = (
+    <ScreenHeader
+      title={t(`dialects.names.${dialect}`)}
+      subtitle={t(`languages.${DIALECT_LANGUAGES[dialect]}`)}
+      onBack={goBack}
+    />
+  );
   return (
     <Screen header={header} isScrollable>
       <DialectPanel dialect={dialect} />

@@ -15,7 +15,13 @@ const LANGUAGES_WITH_DIALECTS = [...new Set(Object.values(DIALECT_LANGUAGES))];
 
 export function DialectsScreen({ navigation }: RootScreenProps<'Dialects'>) {
   const { t } = useTranslation();
-  const header = <ScreenHeader title={t('dialects.title')} subtitle={t('dialects.subtitle')} onBack={() => navigation.goBack()} />;
+  const header = (
+    <ScreenHeader
+      title={t('dialects.title')}
+      subtitle={t('dialects.subtitle')}
+      onBack={() => navigation.goBack()}
+    />
+  );
   return (
     <Screen header={header} isScrollable>
       {LANGUAGES_WITH_DIALECTS.map((language) => (
@@ -28,7 +34,11 @@ export function DialectsScreen({ navigation }: RootScreenProps<'Dialects'>) {
           </View>
           <View style={styles.grid}>
             {DIALECTS.filter((dialect) => DIALECT_LANGUAGES[dialect] === language).map((dialect) => (
-              <DialectCard key={dialect} dialect={dialect} onPress={() => navigation.navigate('Dialect', { dialect })} />
+              <DialectCard
+                key={dialect}
+                dialect={dialect}
+                onPress={() => navigation.navigate('Dialect', { dialect })}
+              />
             ))}
           </View>
         </Fragment>

@@ -48,7 +48,12 @@ export function FaceToFaceScreen({ navigation }: RootScreenProps<'FaceToFace'>) 
         onClose={() => setIsExitChoiceVisible(false)}
         title={t('interpreter.draft.title')}
         actions={[
-          { label: t('interpreter.draft.save'), subtitle: t('interpreter.draft.saveHint'), icon: 'bookmark-outline', onPress: saveAndOpenNote },
+          {
+            label: t('interpreter.draft.save'),
+            subtitle: t('interpreter.draft.saveHint'),
+            icon: 'bookmark-outline',
+            onPress: saveAndOpenNote,
+          },
           { label: t('interpreter.draft.keep'), icon: 'time-outline', onPress: () => navigation.goBack() },
           { label: t('common.discard'), icon: 'trash-outline', isDestructive: true, onPress: discardAndExit },
         ]}

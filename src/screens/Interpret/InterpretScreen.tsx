@@ -2,8 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet } from '../../components/ActionSheet';
+import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { colors } from '../../constants/theme';
 import type { TabScreenProps } from '../../navigation/types';
 import { discardDraft, getDraftLanguages } from '../../stores/interpreterDraftStore';
 import { selectLanguagePair } from '../../stores/interpreterPreferencesStore';
@@ -41,14 +43,30 @@ export function InterpretScreen({ navigation }: TabScreenProps<'Interpret'>) {
           onSave={() => saveAsNote((conversationId) => navigation.navigate('Note', { conversationId }))}
         />
       )}
+      <ListRow
+        icon="chatbubble-ellipses"
+        iconColor={colors.pink}
+        title={t('dialects.title')}
+        subtitle={t('dialects.subtitle')}
+        onPress={() => navigation.navigate('Dialects')}
+      />
       <ActionSheet
         isVisible={isDraftChoiceVisible}
         onClose={() => setIsDraftChoiceVisible(false)}
         title={t('interpreter.draft.title')}
         actions={[
           { label: t('common.continue'), icon: 'play', onPress: continueDraft },
-          { label: t('interpreter.draft.saveAndStart'), icon: 'bookmark-outline', onPress: () => saveAsNote(openConversation) },
-          { label: t('interpreter.draft.discardAndStart'), icon: 'trash-outline', isDestructive: true, onPress: startNewConversation },
+          {
+            label: t('interpreter.draft.saveAndStart'),
+            icon: 'bookmark-outline',
+            onPress: () => saveAsNote(openConversation),
+          },
+          {
+            label: t('interpreter.draft.discardAndStart'),
+            icon: 'trash-outline',
+            isDestructive: true,
+            onPress: startNewConversation,
+          },
         ]}
       />
     </Screen>

@@ -24,7 +24,10 @@ const KANA_BY_LONG_VOWEL = {
 function splitEnglish(text: string): ComparisonUnit[] {
   return (text.match(ENGLISH_WORD_OR_SEPARATOR) ?? []).map((piece) => {
     // Transcribers write "fixin'" as "fixing".
-    const word = piece.toLowerCase().replace(/in['’]$/, 'ing').replace(/['’]/g, '');
+    const word = piece
+      .toLowerCase()
+      .replace(/in['’]$/, 'ing')
+      .replace(/['’]/g, '');
     return { text: piece, symbols: LETTER_OR_DIGIT.test(word) ? [word] : [] };
   });
 }
@@ -57,7 +60,9 @@ function splitAtKanjiWords(text: string, readings: Record<string, string>): stri
 }
 
 export function getKanaReading(text: string, readings: Record<string, string> = {}): string {
-  return splitAtKanjiWords(text, readings).map((piece) => readings[piece] ?? piece).join('');
+  return splitAtKanjiWords(text, readings)
+    .map((piece) => readings[piece] ?? piece)
+    .join('');
 }
 
 function splitJapanese(text: string, readings: Record<string, string>): ComparisonUnit[] {

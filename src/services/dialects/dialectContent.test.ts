@@ -26,7 +26,9 @@ describe.each(DIALECTS)('%s', (dialect) => {
   });
 
   it('distinguishes every dialect form from its standard form', () => {
-    expect(phrases.filter((phrase) => compareSpeech(phrase, phrase.standardText).closeness === 'same')).toEqual([]);
+    expect(
+      phrases.filter((phrase) => compareSpeech(phrase, phrase.standardText).closeness === 'same'),
+    ).toEqual([]);
   });
 });
 

@@ -79,8 +79,7 @@ export class Interpreter {
   /** Replaces the turn's text and translates it again. `side` applies if it has no direction. */
   correctTurn(turnId: string, side: Side, text: string): void {
     const direction =
-      this.turns.findTurn(turnId)?.direction ??
-      getDirection(this.options.getSettings().languages, side);
+      this.turns.findTurn(turnId)?.direction ?? getDirection(this.options.getSettings().languages, side);
     const request = new TurnRequest(this.options.connection);
     request.commitText(
       { text, source: direction.source, target: direction.target, ...this.getTurnFields(turnId) },

@@ -28,9 +28,9 @@ export class TurnRequest {
     this.turnId = connection.registerTurn({
       onResult: (result) => this.handleResult(result),
       onDisconnect: () => {
- this.close();
- this.listener?.onError('network');
- },
+        this.close();
+        this.listener?.onError('network');
+      },
     });
   }
 

@@ -45,10 +45,7 @@ export class TurnResultHandler implements TurnRequestListener {
   onError(errorCode: string): void {
     const { turns, player } = this.options;
     const isTranslated = turns.findTurn(this.turnId)?.status === 'done';
-    turns.updateTurn(
-      this.turnId,
-      isTranslated ? { isTextOnly: true } : { status: 'failed', errorCode },
-    );
+    turns.updateTurn(this.turnId, isTranslated ? { isTextOnly: true } : { status: 'failed', errorCode });
     player.completeTurn(this.turnId);
   }
 

@@ -52,8 +52,8 @@ export function getDirection(languages: LanguagePair, speaker: Side): Direction 
 /** Audio and requests do not survive a restart: a pending turn can be retried only from its text. */
 export function restoreTurns(storedTurns: Turn[]): Turn[] {
   return storedTurns.map((turn) => ({
-      ...turn,
-      hasAudio: false,
-      status: turn.status === 'pending' ? 'stopped' : turn.status,
-    }));
+    ...turn,
+    hasAudio: false,
+    status: turn.status === 'pending' ? 'stopped' : turn.status,
+  }));
 }

@@ -41,8 +41,15 @@ function PhraseList({ dialect }: DialectPanelProps) {
         title={phrase.dialectText}
         titleLanguage={DIALECT_LANGUAGES[dialect]}
         subtitle={meaning.text}
-        accessibilityLabel={[phrase.dialectText, meaning.text, isPracticed ? t('dialects.practiced') : ''].join(' ').trim()}
-        trailing={<Icon name={isPracticed ? 'checkmark-circle' : 'chevron-down'} color={isPracticed ? colors.success : colors.textMuted} />}
+        accessibilityLabel={[phrase.dialectText, meaning.text, isPracticed ? t('dialects.practiced') : '']
+          .join(' ')
+          .trim()}
+        trailing={
+          <Icon
+            name={isPracticed ? 'checkmark-circle' : 'chevron-down'}
+            color={isPracticed ? colors.success : colors.textMuted}
+          />
+        }
         onPress={() => setOpenIndex(index)}
       />
     );

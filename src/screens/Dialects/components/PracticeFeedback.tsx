@@ -27,7 +27,15 @@ interface ResultProps {
   onNext?: () => void;
 }
 
-function MarkedLine({ label, markedText, language }: { label: string; markedText: MarkedText; language: DialectLanguage }) {
+function MarkedLine({
+  label,
+  markedText,
+  language,
+}: {
+  label: string;
+  markedText: MarkedText;
+  language: DialectLanguage;
+}) {
   return (
     <View>
       <AppText variant="overline">{label}</AppText>
@@ -47,14 +55,27 @@ function ComparisonResult({ comparison, language, onNext }: ResultProps & { comp
         {t(`dialects.closeness.${closeness}`)}
       </AppText>
       <MarkedLine label={t('dialects.heard')} markedText={transcript} language={language} />
-      {closeness !== 'same' && <MarkedLine label={t('dialects.target')} markedText={expected} language={language} />}
+      {closeness !== 'same' && (
+        <MarkedLine label={t('dialects.target')} markedText={expected} language={language} />
+      )}
       <AppText variant="caption">{t('dialects.wordsOnly')}</AppText>
-      {onNext && <Button label={t('dialects.next')} size="small" variant="secondary" color={colors.pink} onPress={onNext} />}
+      {onNext && (
+        <Button
+          label={t('dialects.next')}
+          size="small"
+          variant="secondary"
+          color={colors.pink}
+          onPress={onNext}
+        />
+      )}
     </View>
   );
 }
 
-export function PracticeFeedback({ practice, ...resultProps }: ResultProps & { practice: ReturnType<typeof usePractice> }) {
+export function PracticeFeedback({
+  practice,
+  ...resultProps
+}: ResultProps & { practice: ReturnType<typeof usePractice> }) {
   const { t } = useTranslation();
   const { permission } = useMicrophonePermission();
   const { state } = practice;
@@ -86,7 +107,8 @@ export function PracticeFeedback({ practice, ...resultProps }: ResultProps & { p
         />
       );
     case 'captureFailed':
-      if (state.errorCode !== 'permission_denied') return <Banner tone="error" message={getErrorCodeMessage(state.errorCode)} />;
+      if (state.errorCode !== 'permission_denied')
+        return <Banner tone="error" message={getErrorCodeMessage(state.errorCode)} />;
       return permission === 'granted' ? null : <PermissionDenied permission="microphone" isCompact />;
   }
 }

@@ -7,7 +7,9 @@ import { useDialectStore } from '../../../stores/dialectStore';
 export function useDialectProgress(dialect: Dialect) {
   const { t } = useTranslation();
   const phrases = DIALECT_PHRASES[dialect];
-  const practicedCount = useDialectStore((state) => phrases.filter((phrase) => state.practicedPhraseIds.includes(phrase.id)).length);
+  const practicedCount = useDialectStore(
+    (state) => phrases.filter((phrase) => state.practicedPhraseIds.includes(phrase.id)).length,
+  );
   return {
     progress: practicedCount / phrases.length,
     progressLabel: t('dialects.progress', { practiced: practicedCount, total: phrases.length }),

@@ -1,7 +1,13 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { getErrorCode } from '../../../api/ApiError';
-import { type CaptureErrorCode, getCaptureErrorCode, playbackQueue, type Recording, startRecording } from '../../../services/audio';
+import {
+  type CaptureErrorCode,
+  getCaptureErrorCode,
+  playbackQueue,
+  type Recording,
+  startRecording,
+} from '../../../services/audio';
 import type { SpeechComparison } from '../../../services/dialects/compareSpeech';
 import type { DialectPhrase } from '../../../services/dialects/dialects';
 import { checkAttempt } from '../../../stores/dialectStore';

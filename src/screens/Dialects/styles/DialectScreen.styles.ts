@@ -22,5 +22,10 @@ export const styles = StyleSheet.create({
   controls: { flexDirection: 'row', alignItems: 'center' },
   playButton: { flex: 1 },
   activity: { height: 32, alignItems: 'center', justifyContent: 'center' },
-  result: { gap: spacing.md, padding: spacing.lg, borderRadius: radii.md, backgroundColor: colors.backgroundDeep },
+  result: {
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderRadius: radii.md,
+    backgroundColor: colors.backgroundDeep,
+  },
 });

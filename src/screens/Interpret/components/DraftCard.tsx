@@ -40,14 +40,36 @@ export function DraftCard({ turns, onContinue, onSave }: DraftCardProps) {
             {formatRelativeDate(startedAt, interfaceLanguage)} · {formatTime(startedAt, interfaceLanguage)}
           </AppText>
         </View>
-        <IconButton icon="trash-outline" variant="plain" accessibilityLabel={t('common.discard')} onPress={() => setIsConfirmationVisible(true)} />
+        <IconButton
+          icon="trash-outline"
+          variant="plain"
+          accessibilityLabel={t('common.discard')}
+          onPress={() => setIsConfirmationVisible(true)}
+        />
       </View>
-      <AppText variant="secondary" color={colors.textSecondary} language={lastTurn.direction?.source} numberOfLines={1}>
+      <AppText
+        variant="secondary"
+        color={colors.textSecondary}
+        language={lastTurn.direction?.source}
+        numberOfLines={1}
+      >
         {lastTurn.text}
       </AppText>
       <View style={styles.draftRow}>
-        <Button label={t('common.continue')} size="small" color={colors.amber} onPress={onContinue} style={styles.draftButton} />
-        <Button label={t('common.save')} size="small" variant="secondary" onPress={onSave} style={styles.draftButton} />
+        <Button
+          label={t('common.continue')}
+          size="small"
+          color={colors.amber}
+          onPress={onContinue}
+          style={styles.draftButton}
+        />
+        <Button
+          label={t('common.save')}
+          size="small"
+          variant="secondary"
+          onPress={onSave}
+          style={styles.draftButton}
+        />
       </View>
       <ConfirmDialog
         isVisible={isConfirmationVisible}

@@ -34,14 +34,23 @@ interface ModeControlsProps {
 function TypeButton({ onPress }: { onPress: () => void }) {
   const { t } = useTranslation();
   const isOnline = useConnectivityStore((state) => state.isOnline);
-  return <IconButton icon="keypad" accessibilityLabel={t('interpreter.controls.type')} isDisabled={!isOnline} onPress={onPress} />;
+  return (
+    <IconButton
+      icon="keypad"
+      accessibilityLabel={t('interpreter.controls.type')}
+      isDisabled={!isOnline}
+      onPress={onPress}
+    />
+  );
 }
 
 function TapControls({ side, onType }: ModeControlsProps) {
   const { t } = useTranslation();
   const isCompact = useIsCompact();
   const isOnline = useConnectivityStore((state) => state.isOnline);
-  const isRecording = useInterpreterStore(({ capture }) => capture.status === 'recording' && capture.speaker === side);
+  const isRecording = useInterpreterStore(
+    ({ capture }) => capture.status === 'recording' && capture.speaker === side,
+  );
   return (
     <>
       <RecordButton
@@ -54,7 +63,11 @@ function TapControls({ side, onType }: ModeControlsProps) {
         onStop={() => stopRecording(side)}
       />
       <View style={styles.controlsEnd}>
-        {isRecording ? <LevelMeter subscribe={microphoneLevels.subscribe} color={SIDE_COLORS[side]} /> : <TypeButton onPress={onType} />}
+        {isRecording ? (
+          <LevelMeter subscribe={microphoneLevels.subscribe} color={SIDE_COLORS[side]} />
+        ) : (
+          <TypeButton onPress={onType} />
+        )}
       </View>
     </>
   );
@@ -65,13 +78,34 @@ function HandsFreeButton() {
   const status = useInterpreterStore((state) => state.capture.status);
   switch (status) {
     case 'hearing':
-      return <IconButton icon="checkmark" variant="primary" accessibilityLabel={t('interpreter.controls.finish')} onPress={finishTurn} />;
+      return (
+        <IconButton
+          icon="checkmark"
+          variant="primary"
+          accessibilityLabel={t('interpreter.controls.finish')}
+          onPress={finishTurn}
+        />
+      );
     case 'off':
     case 'paused':
     case 'failed':
-      return <IconButton icon="play" variant="primary" accessibilityLabel={t('common.resume')} onPress={resumeListening} />;
+      return (
+        <IconButton
+          icon="play"
+          variant="primary"
+          accessibilityLabel={t('common.resume')}
+          onPress={resumeListening}
+        />
+      );
     default:
-      return <IconButton icon="pause" accessibilityLabel={t('common.pause')} isDisabled={status !== 'listening'} onPress={() => pauseCapture('manual')} />;
+      return (
+        <IconButton
+          icon="pause"
+          accessibilityLabel={t('common.pause')}
+          isDisabled={status !== 'listening'}
+          onPress={() => pauseCapture('manual')}
+        />
+      );
   }
 }
 
@@ -105,10 +139,21 @@ export function HalfControls({ language, ...props }: ModeControlsProps & { langu
   return (
     <View style={styles.controls}>
       <View style={styles.controlsStart}>
-        <Chip flag={language} label={nativeName} accessibilityLabel={`${pickerTitle}: ${nativeName}`} onPress={openPicker} style={styles.languageChip} />
+        <Chip
+          flag={language}
+          label={nativeName}
+          accessibilityLabel={`${pickerTitle}: ${nativeName}`}
+          onPress={openPicker}
+          style={styles.languageChip}
+        />
       </View>
       {isHandsFree ? <HandsFreeControls {...props} /> : <TapControls {...props} />}
-      <SideLanguagePicker side={props.side} title={pickerTitle} isVisible={isPickerVisible} onClose={() => setIsPickerVisible(false)} />
+      <SideLanguagePicker
+        side={props.side}
+        title={pickerTitle}
+        isVisible={isPickerVisible}
+        onClose={() => setIsPickerVisible(false)}
+      />
     </View>
   );
 }

@@ -29,7 +29,11 @@ export function HalfStatus({ side }: { side: Side }) {
   return (
     <View style={styles.status}>
       {status && (
-        <AppText variant="label" align="center" color={ERROR_STATUSES.includes(status) ? colors.danger : SIDE_COLORS[side]}>
+        <AppText
+          variant="label"
+          align="center"
+          color={ERROR_STATUSES.includes(status) ? colors.danger : SIDE_COLORS[side]}
+        >
           {status === 'offline' ? t('common.noConnection') : t(`interpreter.status.${status}`)}
         </AppText>
       )}

@@ -32,7 +32,11 @@ function LanguageButton({ side, language }: { side: Side; language: LanguageCode
   const { nativeName } = LANGUAGES[language];
   return (
     <View style={styles.languageColumn}>
-      <Touchable accessibilityLabel={`${title}: ${nativeName}`} onPress={() => setIsPickerVisible(true)} style={styles.languageButton}>
+      <Touchable
+        accessibilityLabel={`${title}: ${nativeName}`}
+        onPress={() => setIsPickerVisible(true)}
+        style={styles.languageButton}
+      >
         <Flag language={language} size={56} />
         <AppText variant="heading" language={language} align="center" style={styles.languageName}>
           {nativeName}
@@ -41,7 +45,12 @@ function LanguageButton({ side, language }: { side: Side; language: LanguageCode
           {side === 'own' ? t('interpreter.home.me') : t(`languages.${language}`)}
         </AppText>
       </Touchable>
-      <SideLanguagePicker side={side} title={title} isVisible={isPickerVisible} onClose={() => setIsPickerVisible(false)} />
+      <SideLanguagePicker
+        side={side}
+        title={title}
+        isVisible={isPickerVisible}
+        onClose={() => setIsPickerVisible(false)}
+      />
     </View>
   );
 }
@@ -66,7 +75,11 @@ export function LanguagePairCard({ onStart }: { onStart: () => void }) {
     <Card gradient={gradients.hero} style={styles.pairCard}>
       <View style={styles.pairRow}>
         <LanguageButton side="own" language={languages.own} />
-        <IconButton icon="swap-horizontal" accessibilityLabel={t('interpreter.home.swap')} onPress={swapLanguages} />
+        <IconButton
+          icon="swap-horizontal"
+          accessibilityLabel={t('interpreter.home.swap')}
+          onPress={swapLanguages}
+        />
         <LanguageButton side="facing" language={languages.facing} />
       </View>
       <Button label={t('interpreter.home.start')} icon="mic" onPress={onStart} style={styles.startButton} />

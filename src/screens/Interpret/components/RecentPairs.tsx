@@ -23,7 +23,9 @@ export function RecentPairs() {
           <Chip
             key={`${pair.own}.${pair.facing}`}
             flag={pair.facing}
-            label={pair.own === selectedPair.own ? facingName : `${t(`languages.${pair.own}`)} · ${facingName}`}
+            label={
+              pair.own === selectedPair.own ? facingName : `${t(`languages.${pair.own}`)} · ${facingName}`
+            }
             onPress={() => selectLanguagePair(pair)}
           />
         );

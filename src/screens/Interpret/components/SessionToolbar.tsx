@@ -30,14 +30,40 @@ export function SessionToolbar({ canSave, onSave, onClose }: SessionToolbarProps
         <IconButton icon="close" accessibilityLabel={t('common.close')} onPress={onClose} />
         <View style={styles.toolbarModes}>
           {width / fontScale >= MIN_LABELED_WIDTH ? (
-            <Chip icon="pulse" label={handsFreeLabel} isSelected={isHandsFree} onPress={toggleHandsFree} style={styles.handsFreeChip} />
+            <Chip
+              icon="pulse"
+              label={handsFreeLabel}
+              isSelected={isHandsFree}
+              onPress={toggleHandsFree}
+              style={styles.handsFreeChip}
+            />
           ) : (
-            <IconButton icon="pulse" accessibilityLabel={handsFreeLabel} isSelected={isHandsFree} onPress={toggleHandsFree} />
+            <IconButton
+              icon="pulse"
+              accessibilityLabel={handsFreeLabel}
+              isSelected={isHandsFree}
+              onPress={toggleHandsFree}
+            />
           )}
-          <IconButton icon="headset" accessibilityLabel={t('interpreter.controls.earphones')} isSelected={isEarphoneMode} onPress={toggleEarphoneMode} />
-          <IconButton icon="people-outline" accessibilityLabel={t('interpreter.controls.sideBySide')} isSelected={!isRotated} onPress={toggleRotation} />
+          <IconButton
+            icon="headset"
+            accessibilityLabel={t('interpreter.controls.earphones')}
+            isSelected={isEarphoneMode}
+            onPress={toggleEarphoneMode}
+          />
+          <IconButton
+            icon="people-outline"
+            accessibilityLabel={t('interpreter.controls.sideBySide')}
+            isSelected={!isRotated}
+            onPress={toggleRotation}
+          />
         </View>
-        <IconButton icon="bookmark-outline" accessibilityLabel={t('interpreter.draft.save')} isDisabled={!canSave} onPress={onSave} />
+        <IconButton
+          icon="bookmark-outline"
+          accessibilityLabel={t('interpreter.draft.save')}
+          isDisabled={!canSave}
+          onPress={onSave}
+        />
       </View>
     </View>
   );

@@ -13,21 +13,41 @@ export function TurnActions({ turn, onEdit }: { turn: Turn; onEdit: () => void }
   const isDone = turn.status === 'done';
   const canStop = turn.status === 'pending' || playingTurnId === turn.id;
   const reverseChip = turn.hasAudio && turn.direction && (
-    <Chip icon="swap-vertical" label={t('interpreter.turn.reverse')} onPress={() => getInterpreter()?.reverseTurn(turn.id)} />
+    <Chip
+      icon="swap-vertical"
+      label={t('interpreter.turn.reverse')}
+      onPress={() => getInterpreter()?.reverseTurn(turn.id)}
+    />
   );
 
   return (
     <ChipRow style={styles.actions}>
-      {canStop && <Chip icon="stop" label={t('common.stop')} onPress={() => getInterpreter()?.stopTurn(turn.id)} />}
+      {canStop && (
+        <Chip icon="stop" label={t('common.stop')} onPress={() => getInterpreter()?.stopTurn(turn.id)} />
+      )}
       {!canStop && isDone && (
-        <Chip icon="volume-high" label={t('interpreter.turn.replay')} onPress={() => getInterpreter()?.replayTurn(turn.id)} />
+        <Chip
+          icon="volume-high"
+          label={t('interpreter.turn.replay')}
+          onPress={() => getInterpreter()?.replayTurn(turn.id)}
+        />
       )}
       {/* Only hands-free mode guesses the language, so there the correction needs no scrolling. */}
       {isHandsFree && reverseChip}
-      {isDone && <Chip icon="return-down-back" label={t('interpreter.turn.checkMeaning')} onPress={() => translateBack(turn)} />}
+      {isDone && (
+        <Chip
+          icon="return-down-back"
+          label={t('interpreter.turn.checkMeaning')}
+          onPress={() => translateBack(turn)}
+        />
+      )}
       <Chip icon="create-outline" label={t('common.edit')} onPress={onEdit} />
       {!isHandsFree && reverseChip}
-      <Chip icon="trash-outline" label={t('common.remove')} onPress={() => getInterpreter()?.removeTurn(turn.id)} />
+      <Chip
+        icon="trash-outline"
+        label={t('common.remove')}
+        onPress={() => getInterpreter()?.removeTurn(turn.id)}
+      />
     </ChipRow>
   );
 }

@@ -39,13 +39,17 @@ function BackTranslation({ turn }: { turn: Turn }) {
       <AppText variant="captionStrong" color={colors.textMuted}>
         {t('interpreter.turn.translatedBack')}
       </AppText>
-      {backTranslation.status === 'pending' && <TypingDots accessibilityLabel={t('interpreter.status.translating')} />}
+      {backTranslation.status === 'pending' && (
+        <TypingDots accessibilityLabel={t('interpreter.status.translating')} />
+      )}
       {backTranslation.status === 'failed' && (
         <AppText variant="label" color={colors.danger}>
           {getErrorCodeMessage(backTranslation.errorCode, t)}
         </AppText>
       )}
-      {backTranslation.status === 'done' && <AppText language={turn.direction?.source}>{backTranslation.text}</AppText>}
+      {backTranslation.status === 'done' && (
+        <AppText language={turn.direction?.source}>{backTranslation.text}</AppText>
+      )}
     </View>
   );
 }
@@ -62,7 +66,11 @@ function UnfinishedBubble({ turn, onSelect }: Pick<TurnBubbleProps, 'turn' | 'on
   }
 
   return (
-    <Touchable accessibilityLabel={`${turn.text} ${retryLabel}`.trim()} onPress={retryTurn} style={[styles.bubble, hasFailed ? styles.failedBubble : styles.selectedBubble]}>
+    <Touchable
+      accessibilityLabel={`${turn.text} ${retryLabel}`.trim()}
+      onPress={retryTurn}
+      style={[styles.bubble, hasFailed ? styles.failedBubble : styles.selectedBubble]}
+    >
       {turn.text !== '' && (
         <AppText variant="heading" language={turn.direction?.source}>
           {turn.text}
@@ -70,14 +78,17 @@ function UnfinishedBubble({ turn, onSelect }: Pick<TurnBubbleProps, 'turn' | 'on
       )}
       {turn.text === '' && <AppText variant="secondary">{t('interpreter.turn.voiceKept')}</AppText>}
       <NoticeRow icon="refresh" color={hasFailed ? colors.danger : colors.textSecondary} text={retryLabel} />
-      {turn.errorCode === 'rate_limited' && <AppText variant="caption">{getErrorCodeMessage(turn.errorCode, t)}</AppText>}
+      {turn.errorCode === 'rate_limited' && (
+        <AppText variant="caption">{getErrorCodeMessage(turn.errorCode, t)}</AppText>
+      )}
     </Touchable>
   );
 }
 
 export function TurnBubble({ turn, side, isSelected, onSelect }: TurnBubbleProps) {
   const { t } = useTranslation();
-  if (turn.status === 'failed' || turn.status === 'stopped') return <UnfinishedBubble turn={turn} onSelect={onSelect} />;
+  if (turn.status === 'failed' || turn.status === 'stopped')
+    return <UnfinishedBubble turn={turn} onSelect={onSelect} />;
 
   const numberWarning = turn.hasNumberMismatch ? t('interpreter.turn.numberWarning') : '';
   const content = (
@@ -85,16 +96,30 @@ export function TurnBubble({ turn, side, isSelected, onSelect }: TurnBubbleProps
       {numberWarning !== '' && <NoticeRow icon="warning" color={colors.amber} text={numberWarning} />}
       <TurnText turn={turn} side={side} isSelected={isSelected} />
       {turn.status === 'pending' && <TypingDots accessibilityLabel={t('interpreter.status.translating')} />}
-      {isSelected && turn.isTextOnly && <NoticeRow icon="volume-mute-outline" color={colors.textMuted} text={t('interpreter.turn.textOnly')} />}
+      {isSelected && turn.isTextOnly && (
+        <NoticeRow
+          icon="volume-mute-outline"
+          color={colors.textMuted}
+          text={t('interpreter.turn.textOnly')}
+        />
+      )}
       {isSelected && <BackTranslation turn={turn} />}
     </>
   );
-  const bubbleStyle = [styles.bubble, isSelected && styles.selectedBubble, turn.hasNumberMismatch && styles.warningBubble];
+  const bubbleStyle = [
+    styles.bubble,
+    isSelected && styles.selectedBubble,
+    turn.hasNumberMismatch && styles.warningBubble,
+  ];
   if (isSelected) return <View style={bubbleStyle}>{content}</View>;
 
   const label = [numberWarning, turn.text, turn.translation].join(' ').trim();
   return (
-    <Touchable accessibilityLabel={label || t('interpreter.status.translating')} onPress={onSelect} style={bubbleStyle}>
+    <Touchable
+      accessibilityLabel={label || t('interpreter.status.translating')}
+      onPress={onSelect}
+      style={bubbleStyle}
+    >
       {content}
     </Touchable>
   );

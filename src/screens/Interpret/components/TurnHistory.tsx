@@ -44,7 +44,9 @@ function TurnScroller({ side, turns, onEdit }: TurnHistoryProps & { turns: Turn[
   const [selection, setSelection] = useState<{ turnId: string; latestTurnId: string }>();
   const latestTurn = turns[turns.length - 1];
   // A new turn ends the selection of an earlier one.
-  const chosenTurn = turns.find(({ id }) => id === selection?.turnId && latestTurn.id === selection.latestTurnId);
+  const chosenTurn = turns.find(
+    ({ id }) => id === selection?.turnId && latestTurn.id === selection.latestTurnId,
+  );
   const selectedTurn = chosenTurn ?? latestTurn;
 
   return (
@@ -57,11 +59,21 @@ function TurnScroller({ side, turns, onEdit }: TurnHistoryProps & { turns: Turn[
         onContentSizeChange={scrollToSelectedTurn}
       >
         {turns.length > visibleCount && (
-          <Button label={t('interpreter.turn.showEarlier')} variant="ghost" size="small" onPress={showEarlierTurns} />
+          <Button
+            label={t('interpreter.turn.showEarlier')}
+            variant="ghost"
+            size="small"
+            onPress={showEarlierTurns}
+          />
         )}
         {turns.slice(-visibleCount).map((turn) => (
           <View key={turn.id} ref={turn === selectedTurn ? selectedBubbleRef : undefined} collapsable={false}>
-            <TurnBubble turn={turn} side={side} isSelected={turn === selectedTurn} onSelect={() => selectTurn(turn)} />
+            <TurnBubble
+              turn={turn}
+              side={side}
+              isSelected={turn === selectedTurn}
+              onSelect={() => selectTurn(turn)}
+            />
           </View>
         ))}
       </ScrollView>
@@ -90,7 +102,9 @@ function TurnScroller({ side, turns, onEdit }: TurnHistoryProps & { turns: Turn[
 export function TurnHistory(props: TurnHistoryProps) {
   const turns = useInterpreterDraftStore((state) => state.turns);
   const { permission } = useMicrophonePermission();
-  const wasCaptureDenied = useInterpreterStore(({ capture }) => capture.status === 'failed' && capture.errorCode === 'permission_denied');
+  const wasCaptureDenied = useInterpreterStore(
+    ({ capture }) => capture.status === 'failed' && capture.errorCode === 'permission_denied',
+  );
 
   const isDenied = wasCaptureDenied && permission !== 'granted';
   if (!isDenied && turns.length > 0) return <TurnScroller {...props} turns={turns} />;

@@ -24,12 +24,18 @@ export function TurnText({ turn, side, isSelected }: TurnTextProps) {
   if (!turn.direction) return null;
 
   const original = { children: turn.text, language: turn.direction.source };
-  const translation = { children: turn.translation, language: turn.direction.target, underlinedRanges: turn.termRanges };
+  const translation = {
+    children: turn.translation,
+    language: turn.direction.target,
+    underlinedRanges: turn.termRanges,
+  };
   const isSpeaker = turn.direction.speaker === side;
   const [mainText, secondaryText] = isSpeaker ? [original, translation] : [translation, original];
 
   const isShownInsteadOfSpoken =
-    side === 'facing' && !isSpeaker && chooseOutput({ listener: 'other', isEarphoneMode, route }) === 'textOnly';
+    side === 'facing' &&
+    !isSpeaker &&
+    chooseOutput({ listener: 'other', isEarphoneMode, route }) === 'textOnly';
   const lengthStepCount = LENGTH_STEPS.filter((length) => mainText.children.length > length).length;
   const variantIndex = (isShownInsteadOfSpoken ? 0 : 1) + (isCompact ? 1 : 0) + lengthStepCount;
   const variant = (isSelected && TEXT_VARIANTS[variantIndex]) || 'heading';
@@ -37,7 +43,9 @@ export function TurnText({ turn, side, isSelected }: TurnTextProps) {
   return (
     <>
       {secondaryText.children !== '' && <AppText {...secondaryText} variant="secondary" />}
-      {mainText.children !== '' && <AppText {...mainText} variant={variant} color={isSelected ? colors.textPrimary : colors.textMuted} />}
+      {mainText.children !== '' && (
+        <AppText {...mainText} variant={variant} color={isSelected ? colors.textPrimary : colors.textMuted} />
+      )}
     </>
   );
 }

@@ -18,7 +18,14 @@ interface TypingSheetProps {
 }
 
 /** It is never rotated, because the system keyboard cannot be. */
-export function TypingSheet({ isVisible, title, initialText, language, onSubmit, onClose }: TypingSheetProps) {
+export function TypingSheet({
+  isVisible,
+  title,
+  initialText,
+  language,
+  onSubmit,
+  onClose,
+}: TypingSheetProps) {
   const { t } = useTranslation();
   const [text, setText] = useState(initialText);
   const trimmedText = text.trim();
@@ -34,9 +41,24 @@ export function TypingSheet({ isVisible, title, initialText, language, onSubmit,
       title={title}
       hasUnsavedChanges={trimmedText !== initialText.trim()}
       onClose={onClose}
-      footer={<Button label={t('interpreter.turn.translate')} icon="language" isDisabled={trimmedText === '' || !isVisible} onPress={handleSubmit} />}
+      footer={
+        <Button
+          label={t('interpreter.turn.translate')}
+          icon="language"
+          isDisabled={trimmedText === '' || !isVisible}
+          onPress={handleSubmit}
+        />
+      }
     >
-      <TextField label={t('interpreter.turn.message')} value={text} onChangeText={setText} language={language} maxLength={MAX_TEXT_LENGTH} multiline autoFocus />
+      <TextField
+        label={t('interpreter.turn.message')}
+        value={text}
+        onChangeText={setText}
+        language={language}
+        maxLength={MAX_TEXT_LENGTH}
+        multiline
+        autoFocus
+      />
     </Sheet>
   );
 }

@@ -29,7 +29,9 @@ export function useHalfStatus(side: Side) {
   const isOnline = useConnectivityStore((state) => state.isOnline);
   const capture = useInterpreterStore((state) => state.capture);
   const hasNoSpeech = useInterpreterStore((state) => state.noSpeechSide === side);
-  const isTranslating = useInterpreterDraftStore((state) => state.turns.some((turn) => turn.status === 'pending'));
+  const isTranslating = useInterpreterDraftStore((state) =>
+    state.turns.some((turn) => turn.status === 'pending'),
+  );
   const isSpeaking = useActivePlayback() !== null;
 
   if (!isOnline) return 'offline';

@@ -16,8 +16,17 @@ export const styles = StyleSheet.create({
   },
   selectedBubble: { backgroundColor: colors.fill },
   warningBubble: { borderColor: withOpacity(colors.amber, 0.6) },
-  failedBubble: { borderColor: withOpacity(colors.danger, 0.5), backgroundColor: withOpacity(colors.danger, 0.08) },
+  failedBubble: {
+    borderColor: withOpacity(colors.danger, 0.5),
+    backgroundColor: withOpacity(colors.danger, 0.08),
+  },
   noticeRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   noticeText: { flex: 1 },
-  backTranslation: { gap: spacing.xxs, marginTop: spacing.xs, paddingTop: spacing.sm, borderTopWidth: 1, borderTopColor: colors.fillStrong },
+  backTranslation: {
+    gap: spacing.xxs,
+    marginTop: spacing.xs,
+    paddingTop: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.fillStrong,
+  },
 });
