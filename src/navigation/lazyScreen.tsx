@@ -31,7 +31,7 @@ function LoadFailure({ onRetry }: { onRetry: () => void }) {
 
 /** Defers a screen's module until it opens. Unlike React.lazy, it can repeat a failed download. */
 export function lazyScreen<ExportName extends string, Props extends object>(
-  importModule: () => Promise<Record<NoInfer<ExportName>, ComponentType<Props>>>,
+  importModule: () => Promise<Record<ExportName, ComponentType<Props>>>,
   exportName: ExportName,
   { isPrefetched = false }: LazyScreenOptions = {},
 ): ComponentType<Props> {

@@ -168,7 +168,7 @@ export async function translateBack({ id, direction, translation }: Turn): Promi
     setBackTranslation(id, {
       checkedText: translation,
       status: 'done',
-      text: data.translations[direction.source],
+      text: data.translations[direction.source] ?? '',
     });
   } catch (error) {
     setBackTranslation(id, { checkedText: translation, status: 'failed', errorCode: getErrorCode(error) });

@@ -1,5 +1,6 @@
-import { listKeys, readItems, removeItems, type StorageEntry, writeItems } from '../storage/deviceStorage';
+import { listKeys, readItems, removeItems, writeItems } from '../storage/deviceStorage';
 import { parseValue, serializeValue } from '../storage/storedValue';
+import type { StorageEntry } from '../storage/types';
 import { restoreTurns, type Turn, turnSchema } from './turn';
 
 /** One key per turn keeps each write small, however long the conversation is. */
