@@ -83,6 +83,9 @@ export async function commitChanges(changes: readonly Change[]): Promise<void> {
   void synchronize();
 }
 
+/** A rejection handler for the writes below: the app has already shown the failed device write. */
+export function ignoreShownFailure(): void {}
+
 /** Gives each record a new id, so passing a deleted record undoes its deletion. */
 export async function createRecords<Name extends CollectionName>(
   collection: Name,

@@ -16,7 +16,7 @@ ANY_LEAP_YEAR = 2000
 class MemoryDate(ApiModel):
     """year, month and day count in calendar."""
 
-    model_config = ConfigDict(frozen=True, json_schema_serialization_defaults_required=True)
+    model_config = ConfigDict(frozen=True)
 
     calendar: Calendar = "solar"
     year: int | None = Field(default=None, ge=1900, le=2100)

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import Field, model_validator
 
-from maju.memories.dates import MemoryDate
+from maju.memories.dates import Calendar, MemoryDate
 from maju.memories.models import MemoryKind, MemorySource, Occasion
 from maju.schemas import ApiModel
 from maju.sync.field_types import Timestamp
@@ -29,11 +29,19 @@ class MemoryFields(ApiModel):
         return self
 
 
+class MemoryDateRecord(ApiModel):
+    calendar: Calendar
+    year: int | None
+    month: int
+    day: int
+    is_leap_month: bool
+
+
 class MemoryRecord(ApiModel):
     id: UUID
     kind: MemoryKind
     text: str
-    date: MemoryDate | None
+    date: MemoryDateRecord | None
     recurring: bool
     occasion: Occasion
     source: MemorySource

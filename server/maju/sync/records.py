@@ -55,12 +55,13 @@ async def delete_records(
     versions = await allocate_versions(session, user_id, len(record_ids))
     model = collection.model
     no_id = null().cast(Uuid)
+    parent_column = collection.parent.id_column.expression if collection.parent else no_id
     deleted_rows = await session.execute(
         delete(model)
         .where(collection.owner_column == user_id, model.id.in_(record_ids))
         .returning(
             model.id.label("record_id"),
-            (collection.parent.id_column if collection.parent else no_id).label("parent_id"),
+            parent_column.label("parent_id"),
             (collection.source_column or no_id).label("source_id"),
         )
     )
@@ -86,7 +87,7 @@ async def increment_revisions(
         )
 
 
-def select_deleted_source_ids(collection: Collection, user_id: UUID) -> Select[tuple[UUID | None]]:
+def select_deleted_source_ids(collection: Collection, user_id: UUID) -> Select[UUID | None]:
     """Select the source_column values of the user's deleted records, without nulls."""
     return select(Tombstone.source_id).where(
         Tombstone.user_id == user_id,

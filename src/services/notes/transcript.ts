@@ -5,13 +5,6 @@ import type { Utterance } from '../sync/records';
 export const MIN_SUMMARY_UTTERANCE_COUNT = 5;
 const DEFAULT_TITLE_LENGTH = 48;
 
-export function sortUtterances(utterances: readonly Utterance[]): Utterance[] {
-  return utterances
-    .map((utterance) => ({ utterance, timestamp: Date.parse(utterance.startedAt) }))
-    .sort((a, b) => a.timestamp - b.timestamp)
-    .map(({ utterance }) => utterance);
-}
-
 export type LocalizedText = { text: string; language: LanguageCode };
 
 /** Returns the line in `language`, or the original while that translation is missing. */
