@@ -39,7 +39,10 @@ export function RefusedChangesSheet({ isVisible, onClose }: RefusedChangesSheetP
       title={t('sync.refusedTitle')}
       footer={
         <>
-          <Button label={t('common.retry')} onPress={() => resolveRefusals('retry').catch(ignoreShownFailure)} />
+          <Button
+            label={t('common.retry')}
+            onPress={() => resolveRefusals('retry').catch(ignoreShownFailure)}
+          />
           <Button
             label={t('common.discard')}
             variant="ghost"

@@ -73,7 +73,9 @@ function WaitingIndicator() {
         onClose={() => setIsOpen(false)}
         title={t('sync.waitingTitle')}
         footer={
-          isOnline && <Button label={t('sync.syncNow')} variant="secondary" isLoading={isSyncing} onPress={retrySync} />
+          isOnline && (
+            <Button label={t('sync.syncNow')} variant="secondary" isLoading={isSyncing} onPress={retrySync} />
+          )
         }
       >
         <AppText color={colors.textSecondary}>{t('sync.waitingMessage')}</AppText>

@@ -11,6 +11,9 @@ const FaceToFaceScreen = lazyScreen(
 );
 const DialectsScreen = lazyScreen(() => import('../screens/Dialects/DialectsScreen'), 'DialectsScreen');
 const DialectScreen = lazyScreen(() => import('../screens/Dialects/DialectScreen'), 'DialectScreen');
+const NoteScreen = lazyScreen(() => import('../screens/Notes/NoteScreen'), 'NoteScreen', {
+  isPrefetched: true,
+});
 
 const Stack = createStackNavigator<RootStackParamList>();
 
@@ -24,6 +27,7 @@ export function RootNavigator() {
       <Stack.Screen name="FaceToFace" component={FaceToFaceScreen} options={{ gestureEnabled: false }} />
       <Stack.Screen name="Dialects" component={DialectsScreen} />
       <Stack.Screen name="Dialect" component={DialectScreen} />
+      <Stack.Screen name="Note" component={NoteScreen} getId={({ params }) => params.conversationId} />
     </Stack.Navigator>
   );
 }

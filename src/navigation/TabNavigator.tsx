@@ -5,6 +5,9 @@ import { lazyScreen } from './lazyScreen';
 import { TabBar } from './TabBar';
 import type { TabParamList } from './types';
 
+const NotesScreen = lazyScreen(() => import('../screens/Notes/NotesScreen'), 'NotesScreen', {
+  isPrefetched: true,
+});
 const SettingsScreen = lazyScreen(() => import('../screens/Settings/SettingsScreen'), 'SettingsScreen', {
   isPrefetched: true,
 });
@@ -15,6 +18,7 @@ export function TabNavigator() {
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Interpret" component={InterpretScreen} />
+      <Tab.Screen name="Notes" component={NotesScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

@@ -12,10 +12,12 @@ export const linking: LinkingOptions<RootStackParamList> = {
       Tabs: {
         screens: {
           Interpret: '',
+          Notes: 'notes',
           Settings: 'settings',
         },
       },
       FaceToFace: 'face-to-face',
+      Note: 'notes/:conversationId',
       Dialects: 'dialects',
       Dialect: 'dialects/:dialect',
     },

@@ -4,12 +4,14 @@ import type { StackScreenProps } from '@react-navigation/stack';
 
 export type TabParamList = {
   Interpret: undefined;
+  Notes: undefined;
   Settings: undefined;
 };
 
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   FaceToFace: undefined;
+  Note: { conversationId: string };
   Dialects: undefined;
   Dialect: { dialect: string };
 };

@@ -8,3 +8,4 @@ import './interpreterDraftStore';
 import './interpreterPreferencesStore';
 import './profileStore';
 import './speechStore';
+import './syncStore';

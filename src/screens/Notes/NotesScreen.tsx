@@ -32,11 +32,18 @@ export function NotesScreen({ navigation }: TabScreenProps<'Notes'>) {
       return <LoadingState />;
     }
     if (conversations.length === 0) {
-      return <EmptyState icon="document-text" title={t('notes.emptyTitle')} message={t('notes.emptyMessage')} />;
+      return (
+        <EmptyState icon="document-text" title={t('notes.emptyTitle')} message={t('notes.emptyMessage')} />
+      );
     }
     return (
       <>
-        <SearchField value={query} onChangeText={setQuery} placeholder={t('notes.search')} style={styles.search} />
+        <SearchField
+          value={query}
+          onChangeText={setQuery}
+          placeholder={t('notes.search')}
+          style={styles.search}
+        />
         {rows.length === 0 ? (
           <EmptyState icon="search" title={t('notes.noMatchTitle')} message={t('notes.noMatchMessage')} />
         ) : (

@@ -15,7 +15,10 @@ export function formatEpochDay(
 }
 
 /** "May 3" or "Lunar 1/15" */
-export function formatMemoryDate({ calendar, month, day, isLeapMonth }: MemoryDate, language: LanguageCode): string {
+export function formatMemoryDate(
+  { calendar, month, day, isLeapMonth }: MemoryDate,
+  language: LanguageCode,
+): string {
   if (calendar === 'solar') {
     return formatEpochDay(toEpochDay(ANY_LEAP_YEAR, month, day), language);
   }

@@ -49,14 +49,23 @@ export function NoteActions({ conversation, utterances, onDeleted }: NoteActions
     <>
       <SyncIndicator />
       <IconButton icon="share-outline" accessibilityLabel={t('common.share')} onPress={shareNote} />
-      <IconButton icon="ellipsis-horizontal" accessibilityLabel={t('common.more')} onPress={() => setOverlay('menu')} />
+      <IconButton
+        icon="ellipsis-horizontal"
+        accessibilityLabel={t('common.more')}
+        onPress={() => setOverlay('menu')}
+      />
       <ActionSheet
         isVisible={overlay === 'menu'}
         onClose={closeOverlay}
         title={title}
         actions={[
           { label: t('common.rename'), icon: 'pencil', onPress: () => setOverlay('rename') },
-          { label: t('common.delete'), icon: 'trash', isDestructive: true, onPress: () => setOverlay('delete') },
+          {
+            label: t('common.delete'),
+            icon: 'trash',
+            isDestructive: true,
+            onPress: () => setOverlay('delete'),
+          },
         ]}
       />
       <RenameSheet conversation={conversation} isVisible={overlay === 'rename'} onClose={closeOverlay} />

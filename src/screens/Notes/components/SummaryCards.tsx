@@ -131,7 +131,13 @@ function TitledCard({ icon, color, title, children }: TitledCardProps) {
     <Card style={styles.body}>
       <View style={styles.row}>
         <Icon name={icon} size={20} color={color} />
-        <AppText variant="bodyStrong" color={color} accessibilityRole="header" aria-level={2} style={styles.text}>
+        <AppText
+          variant="bodyStrong"
+          color={color}
+          accessibilityRole="header"
+          aria-level={2}
+          style={styles.text}
+        >
           {title}
         </AppText>
       </View>

@@ -33,9 +33,16 @@ export function TranscriptLine({ utterance, languages }: TranscriptLineProps) {
           {line.text}
         </AppText>
         <View style={styles.footer}>
-          <AppText variant="secondary">{formatTime(utterance.startedAt, language) + (counterpart ? ' ·' : '')}</AppText>
+          <AppText variant="secondary">
+            {formatTime(utterance.startedAt, language) + (counterpart ? ' ·' : '')}
+          </AppText>
           {counterpart && (
-            <AppText variant="secondary" language={counterpart.language} selectable style={styles.counterpart}>
+            <AppText
+              variant="secondary"
+              language={counterpart.language}
+              selectable
+              style={styles.counterpart}
+            >
               {counterpart.text}
             </AppText>
           )}
