@@ -87,9 +87,12 @@ class EngineClient:
 
     async def _fetch_body(self, request: httpx.Request, priority: Priority, timeout_seconds: float) -> bytes:
         with convert_http_errors():
-            async with self._limiter.acquire_slot(priority, timeout_seconds), limit_duration(timeout_seconds):
-                async with aclosing(await self._send_with_retries(request)) as response:
-                    return await response.aread()
+            async with (
+                self._limiter.acquire_slot(priority, timeout_seconds),
+                limit_duration(timeout_seconds),
+                aclosing(await self._send_with_retries(request)) as response,
+            ):
+                return await response.aread()
 
     async def _send_with_retries(self, request: httpx.Request) -> httpx.Response:
         """Retry while the engine is loading or its queue is full. The caller bounds the duration."""

@@ -4,12 +4,20 @@ from maju.languages import LanguageCode
 
 # One to ten in order; "/" separates the variants of one number.
 _CARDINALS: dict[LanguageCode, str] = {
-    "ar": "واحد/واحدة اثنان/اثنين ثلاث/ثلاثة أربع/أربعة خمس/خمسة ست/ستة سبع/سبعة ثماني/ثمانية تسع/تسعة عشر/عشرة",
+    "ar": (
+        "واحد/واحدة اثنان/اثنين ثلاث/ثلاثة أربع/أربعة خمس/خمسة ست/ستة سبع/سبعة ثماني/ثمانية تسع/تسعة عشر/عشرة"
+    ),
     "bn": "এক/একটি দুই/দুটি তিন/তিনটি চার/চারটি পাঁচ/পাঁচটি ছয় সাত আট নয় দশ",
     "de": "eins/ein/eine/einen/erste/ersten zwei/zweiten drei/dritten vier fünf sechs sieben acht neun zehn",
-    "en": "one/a/an/once/first two/twice/second/both three/third four/fourth five/fifth six seven eight nine ten",
+    "en": (
+        "one/a/an/once/first two/twice/second/both three/third four/fourth five/fifth "
+        "six seven eight nine ten"
+    ),
     "es": "uno/un/una/primer/primero dos/segundo tres/tercer cuatro cinco seis siete ocho nueve diez",
-    "fil": "isa/isang dalawa/dalawang tatlo/tatlong apat lima/limang anim pito/pitong walo/walong siyam sampu/sampung",
+    "fil": (
+        "isa/isang dalawa/dalawang tatlo/tatlong apat lima/limang "
+        "anim pito/pitong walo/walong siyam sampu/sampung"
+    ),
     "fr": "un/une/premier deux/deuxième trois/troisième quatre cinq six sept huit neuf dix",
     "hi": "एक दो तीन चार पाँच/पांच छह सात आठ नौ दस",
     "id": "satu/pertama dua/kedua tiga/ketiga empat lima enam tujuh delapan sembilan sepuluh",
@@ -18,7 +26,10 @@ _CARDINALS: dict[LanguageCode, str] = {
     "km": "មួយ ពីរ បី បួន ប្រាំ ប្រាំមួយ ប្រាំពីរ ប្រាំបី ប្រាំបួន ដប់",
     "ko": "한/하나/하루/첫 두/둘/이틀 세/셋/사흘 네/넷 다섯 여섯 일곱 여덟 아홉 열",
     "lo": "ໜຶ່ງ ສອງ ສາມ ສີ່ ຫ້າ ຫົກ ເຈັດ ແປດ ເກົ້າ ສິບ",
-    "mn": "нэг хоёр гурав/гурван дөрөв/дөрвөн тав/таван зургаа/зургаан долоо/долоон найм/найман ес/есөн арав/арван",
+    "mn": (
+        "нэг хоёр гурав/гурван дөрөв/дөрвөн тав/таван "
+        "зургаа/зургаан долоо/долоон найм/найман ес/есөн арав/арван"
+    ),
     "my": "တစ် နှစ် သုံး လေး ငါး ခြောက် ခုနစ် ရှစ် ကိုး ဆယ်",
     "ne": "एक/एउटा दुई तीन चार पाँच छ सात आठ नौ दश/दस",
     "ru": "один/одна/одну два/две/двух три/трёх четыре пять шесть семь восемь девять десять",
@@ -33,10 +44,10 @@ _CARDINALS: dict[LanguageCode, str] = {
 _LARGER_CARDINALS: dict[LanguageCode, dict[str, int]] = {
     "en": {
         "eleven": 11, "twelve": 12, "dozen": 12, "noon": 12, "thirteen": 13, "fourteen": 14, "fifteen": 15,
-        "sixteen": 16, "seventeen": 17, "eighteen": 18, "nineteen": 19, "twenty": 20, "thirty": 30, "half": 30,
-        "forty": 40, "fifty": 50, "sixty": 60, "seventy": 70, "eighty": 80, "ninety": 90,
+        "sixteen": 16, "seventeen": 17, "eighteen": 18, "nineteen": 19, "twenty": 20, "thirty": 30,
+        "half": 30, "forty": 40, "fifty": 50, "sixty": 60, "seventy": 70, "eighty": 80, "ninety": 90,
     },
-    "ko": {"열한": 11, "열두": 12, "열다섯": 15, "스무": 20, "스물": 20, "서른": 30, "반": 30, "마흔": 40, "쉰": 50},
+    "ko": {"열한": 11, "열두": 12, "열다섯": 15, "스무": 20, "스물": 20, "서른": 30, "마흔": 40, "쉰": 50},
 }  # fmt: skip
 
 # Words that multiply the preceding digits, by decimal exponent.
@@ -44,7 +55,15 @@ _MULTIPLIERS: dict[LanguageCode, dict[int, str]] = {
     "ar": {3: "ألف ألفا ألفًا آلاف", 6: "مليون ملايين", 9: "مليار مليارات"},
     "bn": {2: "শ শত", 3: "হাজার", 5: "লাখ লক্ষ", 6: "মিলিয়ন", 7: "কোটি", 9: "বিলিয়ন"},
     "de": {3: "tausend tsd", 6: "million millionen mio", 9: "milliarde milliarden mrd"},
-    "en": {2: "hundred", 3: "thousand k grand", 5: "lakh lakhs", 6: "million m", 7: "crore crores", 9: "billion bn", 12: "trillion"},
+    "en": {
+        2: "hundred",
+        3: "thousand k grand",
+        5: "lakh lakhs",
+        6: "million m",
+        7: "crore crores",
+        9: "billion bn",
+        12: "trillion",
+    },
     "es": {3: "mil", 6: "millón millones", 12: "billón billones"},
     "fil": {2: "daan", 3: "libo libong", 6: "milyon milyong", 9: "bilyon bilyong"},
     "fr": {3: "mille", 6: "million millions", 9: "milliard milliards"},
@@ -58,14 +77,18 @@ _MULTIPLIERS: dict[LanguageCode, dict[int, str]] = {
     "mn": {2: "зуу зуун", 3: "мянга мянган", 6: "сая", 9: "тэрбум"},
     "my": {2: "ရာ", 3: "ထောင်", 4: "သောင်း", 5: "သိန်း", 6: "သန်း"},
     "ne": {2: "सय", 3: "हजार", 5: "लाख", 6: "मिलियन", 7: "करोड", 9: "अर्ब"},
-    "ru": {3: "тысяча тысячи тысячу тысяч тыс", 6: "миллион миллиона миллионов млн", 9: "миллиард миллиарда миллиардов млрд"},
+    "ru": {
+        3: "тысяча тысячи тысячу тысяч тыс",
+        6: "миллион миллиона миллионов млн",
+        9: "миллиард миллиарда миллиардов млрд",
+    },
     "si": {3: "දහස දහසක්", 5: "ලක්ෂ", 6: "මිලියන", 7: "කෝටි"},
     "th": {2: "ร้อย", 3: "พัน", 4: "หมื่น", 5: "แสน", 6: "ล้าน"},
     "ur": {2: "سو", 3: "ہزار", 5: "لاکھ", 6: "ملین", 7: "کروڑ", 9: "ارب"},
     "uz": {2: "yuz", 3: "ming", 6: "million mln", 9: "milliard mlrd"},
     "vi": {2: "trăm", 3: "nghìn ngàn k", 4: "vạn", 6: "triệu", 9: "tỷ tỉ"},
     "zh": {2: "百", 3: "千", 4: "万 萬", 8: "亿 億"},
-}  # fmt: skip
+}
 
 
 def get_multipliers(language: LanguageCode) -> dict[str, int]:
