@@ -126,6 +126,8 @@ def _parse_number(match: regex.Match[str], text: str, language: LanguageCode) ->
 def _parse_numeral(numeral: str) -> list[Decimal]:
     """Return no value for a notation that is not one number, such as the date 11.01.2027."""
     values = [Decimal(integer)] if (integer := _parse_integer(numeral)) else []
+    if values and numeral.endswith("000"):
+        return values
     if (match := _DECIMAL_PATTERN.fullmatch(numeral)) and (integer := _parse_integer(match[1])):
         values.append(Decimal(f"{integer}.{match[2]}"))
     return values

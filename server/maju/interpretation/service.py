@@ -25,6 +25,7 @@ from maju.interpretation.schemas import (
 from maju.interpretation.translation import TranslatedText, translate_text
 from maju.languages import LanguageCode
 from maju.logs import measure_stage
+from maju.rooms.queries import get_room_host_id
 
 # A 60 s utterance with its pre-roll and trailing silence.
 MAX_AUDIO_BYTES = 65 * BYTES_PER_SECOND
@@ -49,7 +50,13 @@ async def load_terminology(
         TermRecord(term.source_lang, term.source_text, term.target_lang, term.target_text)
         for term in unsynced_terms
     ]
-    return Terminology((TermIndex(records), *await context.terminology_cache.load_active_indexes(user_id)))
+    indexes = [TermIndex(records), *await context.terminology_cache.load_active_indexes(user_id)]
+    if room_id is not None:
+        async with context.database() as session:
+            host_id = await get_room_host_id(session, room_id, user_id)
+        if host_id != user_id:
+            indexes = [*await context.terminology_cache.load_active_indexes(host_id), *indexes]
+    return Terminology(tuple(indexes))
 
 
 def list_hints(

@@ -8,6 +8,7 @@ from maju.engines.speech_to_text import Transcript
 from maju.languages import LANGUAGE_CODES
 from tests.support.audio import create_silence, create_speech
 from tests.support.glossaries import create_glossary
+from tests.support.rooms import create_room, join_room
 
 REQUEST = {"text": "용접 시작", "source": "ko", "targets": ["en"]}
 UNSYNCED_TERM = {"sourceLang": "ko", "sourceText": "용접", "targetLang": "en", "targetText": "weld"}
@@ -74,6 +75,19 @@ async def test_unsynced_term_wins_over_the_stored_one(context, user):
 async def test_glossary_of_another_user_does_not_apply(context, user, create_user):
     await create_glossary(context, (await create_user()).id, {"용접": "welding"})
     assert await translate_to_english(user) == "[en] 용접 시작"
+
+
+async def test_host_glossary_wins_in_a_room(context, user, create_user):
+    host = await create_user()
+    await create_glossary(context, host.id, {"용접": "welding"})
+    room = await create_room(host)
+    await join_room(user, room)
+    assert await translate_to_english(user, roomId=room["id"], terms=[UNSYNCED_TERM]) == "[en] welding 시작"
+
+
+async def test_room_of_others_is_not_found(user, create_user):
+    room = await create_room(await create_user())
+    assert (await user.client.post("/translate", json=REQUEST | {"roomId": room["id"]})).status_code == 404
 
 
 async def test_terms_can_be_turned_off(context, user):
