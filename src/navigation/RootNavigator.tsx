@@ -9,6 +9,11 @@ const FaceToFaceScreen = lazyScreen(
   'FaceToFaceScreen',
   { isPrefetched: true },
 );
+const SimultaneousScreen = lazyScreen(
+  () => import('../screens/Simultaneous/SimultaneousScreen'),
+  'SimultaneousScreen',
+  { isPrefetched: true },
+);
 const DialectsScreen = lazyScreen(() => import('../screens/Dialects/DialectsScreen'), 'DialectsScreen');
 const DialectScreen = lazyScreen(() => import('../screens/Dialects/DialectScreen'), 'DialectScreen');
 const NoteScreen = lazyScreen(() => import('../screens/Notes/NoteScreen'), 'NoteScreen', {
@@ -25,6 +30,7 @@ export function RootNavigator() {
     <Stack.Navigator screenOptions={screenOptions}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="FaceToFace" component={FaceToFaceScreen} options={{ gestureEnabled: false }} />
+      <Stack.Screen name="Simultaneous" component={SimultaneousScreen} />
       <Stack.Screen name="Dialects" component={DialectsScreen} />
       <Stack.Screen name="Dialect" component={DialectScreen} />
       <Stack.Screen name="Note" component={NoteScreen} getId={({ params }) => params.conversationId} />

@@ -17,6 +17,7 @@ export const linking: LinkingOptions<RootStackParamList> = {
         },
       },
       FaceToFace: 'face-to-face',
+      Simultaneous: 'listen',
       Note: 'notes/:conversationId',
       Dialects: 'dialects',
       Dialect: 'dialects/:dialect',

@@ -11,6 +11,7 @@ export type TabParamList = {
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   FaceToFace: undefined;
+  Simultaneous: undefined;
   Note: { conversationId: string };
   Dialects: undefined;
   Dialect: { dialect: string };

@@ -7,5 +7,6 @@ import './dialectStore';
 import './interpreterDraftStore';
 import './interpreterPreferencesStore';
 import './profileStore';
+import './simultaneousStore';
 import './speechStore';
 import './syncStore';

@@ -9,6 +9,7 @@ import { colors } from '../../constants/theme';
 import type { TabScreenProps } from '../../navigation/types';
 import { discardDraft, getDraftLanguages } from '../../stores/interpreterDraftStore';
 import { selectLanguagePair } from '../../stores/interpreterPreferencesStore';
+import { ListenLiveRow } from '../Simultaneous/components/ListenLiveRow';
 import { DraftCard } from './components/DraftCard';
 import { LanguagePairCard } from './components/LanguagePairCard';
 import { RecentPairs } from './components/RecentPairs';
@@ -43,6 +44,7 @@ export function InterpretScreen({ navigation }: TabScreenProps<'Interpret'>) {
           onSave={() => saveAsNote((conversationId) => navigation.navigate('Note', { conversationId }))}
         />
       )}
+      <ListenLiveRow />
       <ListRow
         icon="chatbubble-ellipses"
         iconColor={colors.pink}
