@@ -4,6 +4,7 @@ from dataclasses import fields
 
 from dev.fakes.behavior import FakeControls
 from dev.fakes.call_media import FakeCallMedia
+from dev.fakes.mailer import FakeMailer
 from dev.fakes.speech_to_text import FakeSpeechToText
 from dev.fakes.text_to_speech import FakeTextToSpeech
 from dev.fakes.translator import FakeTranslator
@@ -15,6 +16,7 @@ from maju.engines.interpretation_factory import (
     create_text_to_speech,
 )
 from maju.engines.janus import create_call_media
+from maju.engines.mailer import create_mailer
 from maju.settings import Settings
 
 
@@ -24,6 +26,7 @@ def create_development_engines(settings: Settings) -> Engines:
     # Real translations are worth hearing, so espeak-ng speaks them even without TTS_URL.
     has_real_speech = settings.tts_url or settings.llm_url
     return Engines(
+        mailer=create_mailer(settings) or FakeMailer(controls),
         call_media=create_call_media(settings) or FakeCallMedia(controls),
         speech_to_text=create_speech_to_text(settings) if settings.stt_url else FakeSpeechToText(controls),
         translator=ChatTranslator(chat_client) if chat_client else FakeTranslator(controls),

@@ -4,9 +4,11 @@ from fastapi import APIRouter
 
 from dev.engines import list_fake_names
 from dev.fakes.behavior import FakeBehavior, FakeControls
+from dev.fakes.mailer import FakeMailer
 from dev.fakes.speech_to_text import FakeSpeechToText
 from maju.accounts.dependencies import CurrentUser
 from maju.context import Context
+from maju.engines.mailer import Mail
 from maju.engines.speech_to_text import Transcript
 from maju.errors import NotFoundError
 from maju.schemas import ApiModel
@@ -43,3 +45,11 @@ async def script_transcripts(context: Context, user: CurrentUser, body: Transcri
     if not isinstance(context.engines.speech_to_text, FakeSpeechToText):
         raise NotFoundError("fake engine")
     context.engines.speech_to_text.script_transcripts(user.id, body.transcripts)
+
+
+@router.get("/mail/{recipient}")
+async def get_last_mail(context: Context, recipient: str) -> Mail:
+    mailer = context.engines.mailer
+    if not isinstance(mailer, FakeMailer) or recipient not in mailer.last_mail_by_recipient:
+        raise NotFoundError("mail")
+    return mailer.last_mail_by_recipient[recipient]

@@ -1,7 +1,7 @@
 """Server configuration, read from environment variables and server/.env."""
 
 from pathlib import Path
-from typing import Annotated, TypeVar
+from typing import Annotated, Literal, TypeVar
 
 from pydantic import BeforeValidator, Field, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
@@ -48,6 +48,14 @@ class Settings(BaseSettings):
     # Accounts
     secret_key: SecretStr = Field(min_length=32)
     token_lifetime_seconds: int = 900
+
+    # Mail
+    smtp_host: str | None = None
+    smtp_port: int | None = None
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None
+    smtp_sender: str = ""
 
     # Speech to text
     stt_url: str | None = None

@@ -5,6 +5,7 @@ import secrets
 from datetime import timedelta
 from uuid import UUID
 
+from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from maju.accounts.models import RefreshToken, User
@@ -70,6 +71,14 @@ async def get_active_user(context: AppContext, user_id: UUID) -> User:
     return user
 
 
+async def lock_active_user(session: AsyncSession, user_id: UUID) -> User:
+    """The lock excludes a concurrent deletion, link or merge, and still admits new rows of the user."""
+    user = await session.get(User, user_id, with_for_update={"key_share": True})
+    if user is None or user.deleted_at:
+        raise AccountDeletedError
+    return user
+
+
 async def authenticate_token(context: AppContext, token: str) -> User:
     user_id = read_token_subject(context.settings, "api", token)
     if user_id is None:
@@ -87,6 +96,11 @@ async def refresh_access_token(context: AppContext, refresh_token: str) -> str:
         raise AccountDeletedError
     user = await get_active_user(context, stored_token.user_id)
     return create_access_token(context.settings, user.id)
+
+
+async def revoke_refresh_token(context: AppContext, refresh_token: str) -> None:
+    async with context.database.begin() as session:
+        await session.execute(delete(RefreshToken).filter_by(token_hash=hash_refresh_token(refresh_token)))
 
 
 async def update_user(context: AppContext, user_id: UUID, changes: UserUpdate) -> User:

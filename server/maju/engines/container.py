@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 
 from maju.engines.call_media import CallMedia
+from maju.engines.mailer import Mailer
 from maju.engines.speech_to_text import SpeechToText
 from maju.engines.text_to_speech import TextToSpeech
 from maju.engines.translator import Translator
@@ -14,3 +15,4 @@ class Engines:
     translator: Translator
     text_to_speech: TextToSpeech
     call_media: CallMedia | None
+    mailer: Mailer | None

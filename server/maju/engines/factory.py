@@ -8,12 +8,14 @@ from maju.engines.interpretation_factory import (
     create_text_to_speech,
 )
 from maju.engines.janus import create_call_media
+from maju.engines.mailer import create_mailer
 from maju.settings import Settings
 
 
 def create_engines(settings: Settings) -> Engines:
     chat_client = create_chat_client(settings)
     return Engines(
+        mailer=create_mailer(settings),
         call_media=create_call_media(settings),
         speech_to_text=create_speech_to_text(settings),
         translator=ChatTranslator(chat_client),

@@ -14,7 +14,7 @@ def describe_capabilities(engines: Engines) -> Capabilities:
     features = OptionalFeatures(
         songs=False,
         calls=False,
-        email=False,
+        email=engines.mailer is not None,
         billing=False,
     )
     return Capabilities(languages=languages, features=features)

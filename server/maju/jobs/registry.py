@@ -2,6 +2,7 @@
 
 from datetime import timedelta
 
+from maju.accounts.tasks import purge_account, purge_expired_email_challenges, requeue_account_purges
 from maju.calls.tasks import remove_expired_call_members
 from maju.health.tasks import record_scheduler_run
 from maju.jobs.queue import Job, PeriodicJob
@@ -9,10 +10,14 @@ from maju.jobs.tasks import purge_consumed_messages
 from maju.limits.tasks import purge_expired_rate_windows
 from maju.rooms.tasks import end_idle_rooms, release_timed_out_participants
 
-JOBS: list[Job] = []
+JOBS: list[Job] = [
+    purge_account,
+]
 
 # The schedule restarts with the scheduler, so no interval exceeds an hour.
 PERIODIC_JOBS: dict[PeriodicJob, timedelta] = {
+    purge_expired_email_challenges: timedelta(minutes=10),
+    requeue_account_purges: timedelta(minutes=10),
     end_idle_rooms: timedelta(minutes=1),
     purge_consumed_messages: timedelta(minutes=10),
     purge_expired_rate_windows: timedelta(minutes=10),

@@ -7,7 +7,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import select, text
+from sqlalchemy import select, text, update
 
 from maju.context import AppContext
 from maju.database import get_current_time
@@ -95,3 +95,12 @@ async def check_rate_limit(context: AppContext, limit: RateLimit, caller: Caller
         for window in windows:
             if window.use_count >= allowances[window.key]:
                 raise RateLimitError(limit, window.expires_at)
+
+
+async def refund_rate_limit(context: AppContext, limit: RateLimit, caller: Caller) -> None:
+    """Take back one use, for an attempt that was counted in advance and then succeeded."""
+    async with context.database.begin() as session:
+        for key in get_allowances(limit, caller):
+            await session.execute(
+                update(RateWindow).filter_by(key=key).values(use_count=RateWindow.use_count - 1)
+            )

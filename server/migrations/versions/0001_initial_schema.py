@@ -27,12 +27,15 @@ def upgrade() -> None:
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("is_guest", sa.Boolean(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
         sa.Column("ui_language", sa.String(length=3), nullable=False),
         sa.Column("plan", sa.Text(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
+    op.create_index(op.f("ix_users_deleted_at"), "users", ["deleted_at"], unique=False)
     op.create_table(
         "conversations",
         sa.Column("owner_id", sa.Uuid(), nullable=False),
@@ -69,6 +72,17 @@ def upgrade() -> None:
         ["summary_lease_expires_at"],
         unique=False,
         postgresql_where=sa.text("summary_state = 'pending'"),
+    )
+    op.create_table(
+        "email_challenges",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_email_challenges_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_email_challenges")),
     )
     op.create_table(
         "glossaries",
@@ -357,6 +371,7 @@ def downgrade() -> None:
     op.drop_table("push_receipts")
     op.drop_table("memories")
     op.drop_table("glossaries")
+    op.drop_table("email_challenges")
     op.drop_table("conversations")
     op.drop_table("users")
     op.drop_table("scheduler_runs")
