@@ -6,8 +6,10 @@ from dev.fakes.behavior import FakeControls
 from dev.fakes.call_media import FakeCallMedia
 from dev.fakes.mailer import FakeMailer
 from dev.fakes.speech_to_text import FakeSpeechToText
+from dev.fakes.summarizer import FakeSummarizer
 from dev.fakes.text_to_speech import FakeTextToSpeech
 from dev.fakes.translator import FakeTranslator
+from maju.engines.chat_summarizer import ChatSummarizer
 from maju.engines.chat_translator import ChatTranslator
 from maju.engines.container import Engines
 from maju.engines.interpretation_factory import (
@@ -30,6 +32,7 @@ def create_development_engines(settings: Settings) -> Engines:
         call_media=create_call_media(settings) or FakeCallMedia(controls),
         speech_to_text=create_speech_to_text(settings) if settings.stt_url else FakeSpeechToText(controls),
         translator=ChatTranslator(chat_client) if chat_client else FakeTranslator(controls),
+        summarizer=ChatSummarizer(chat_client) if chat_client else FakeSummarizer(controls),
         text_to_speech=create_text_to_speech(settings) if has_real_speech else FakeTextToSpeech(controls),
     )
 

@@ -57,7 +57,9 @@ class ChatSummarizer:
     async def _summarize_parts(
         self, lines: Sequence[str], task: str, language: LanguageCode
     ) -> list[SummaryReply]:
-        system_message = ChatMessage("system", INSTRUCTIONS.format(task=task, language=ENGLISH_NAMES[language]))
+        system_message = ChatMessage(
+            "system", INSTRUCTIONS.format(task=task, language=ENGLISH_NAMES[language])
+        )
         overhead_tokens = estimate_message_tokens([system_message, ChatMessage("user", "")])
         max_part_tokens = self._client.get_prompt_budget(self._max_tokens) - overhead_tokens
         return [

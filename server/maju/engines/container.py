@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from maju.engines.call_media import CallMedia
 from maju.engines.mailer import Mailer
 from maju.engines.speech_to_text import SpeechToText
+from maju.engines.summarizer import Summarizer
 from maju.engines.text_to_speech import TextToSpeech
 from maju.engines.translator import Translator
 
@@ -13,6 +14,7 @@ from maju.engines.translator import Translator
 class Engines:
     speech_to_text: SpeechToText
     translator: Translator
+    summarizer: Summarizer
     text_to_speech: TextToSpeech
     call_media: CallMedia | None
     mailer: Mailer | None

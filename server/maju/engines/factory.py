@@ -1,5 +1,6 @@
 """Builds the production adapters from settings."""
 
+from maju.engines.chat_summarizer import ChatSummarizer
 from maju.engines.chat_translator import ChatTranslator
 from maju.engines.container import Engines
 from maju.engines.interpretation_factory import (
@@ -19,5 +20,6 @@ def create_engines(settings: Settings) -> Engines:
         call_media=create_call_media(settings),
         speech_to_text=create_speech_to_text(settings),
         translator=ChatTranslator(chat_client),
+        summarizer=ChatSummarizer(chat_client),
         text_to_speech=create_text_to_speech(settings),
     )

@@ -4,6 +4,7 @@ from datetime import timedelta
 
 from maju.accounts.tasks import purge_account, purge_expired_email_challenges, requeue_account_purges
 from maju.calls.tasks import remove_expired_call_members
+from maju.conversations.tasks import enqueue_waiting_summaries, summarize_conversation
 from maju.health.tasks import record_scheduler_run
 from maju.jobs.queue import Job, PeriodicJob
 from maju.jobs.tasks import purge_consumed_messages
@@ -11,6 +12,7 @@ from maju.limits.tasks import purge_expired_rate_windows
 from maju.rooms.tasks import end_idle_rooms, release_timed_out_participants
 
 JOBS: list[Job] = [
+    summarize_conversation,
     purge_account,
 ]
 
@@ -19,6 +21,7 @@ PERIODIC_JOBS: dict[PeriodicJob, timedelta] = {
     purge_expired_email_challenges: timedelta(minutes=10),
     requeue_account_purges: timedelta(minutes=10),
     end_idle_rooms: timedelta(minutes=1),
+    enqueue_waiting_summaries: timedelta(seconds=10),
     purge_consumed_messages: timedelta(minutes=10),
     purge_expired_rate_windows: timedelta(minutes=10),
     record_scheduler_run: timedelta(seconds=30),

@@ -96,9 +96,13 @@ async def test_four_utterances_are_too_short_to_summarize(context, engines, jobs
     assert ((await pull_note(user))["summaryState"], engines.summarizer.calls) == ("none", [])
 
 
-async def test_every_line_of_a_90_minute_session_reaches_the_summarizer_in_order(context, engines, jobs, user):
+async def test_every_line_of_a_90_minute_session_reaches_the_summarizer_in_order(
+    context, engines, jobs, user
+):
     note = await create_record(user, "conversations", build_conversation())
-    start_times = [f"2027-01-11T0{second // 3600}:{second // 60 % 60:02}:{second % 60:02}Z" for second in range(5400)]
+    start_times = [
+        f"2027-01-11T0{second // 3600}:{second // 60 % 60:02}:{second % 60:02}Z" for second in range(5400)
+    ]
     utterances = [build_utterance(startedAt=time, translations={"en": time}) for time in start_times[::5]]
     await push_batch(user, "utterances", "create", utterances[1000:], parent=note)
     await push_batch(user, "utterances", "create", utterances[:1000], parent=note)
