@@ -14,6 +14,7 @@ import {
 import { toSampleCount } from '../services/audio';
 import { HEARTBEAT_INTERVAL_MS } from '../services/interpreter/InterpreterConnection';
 import { RESULT_TIMEOUT_MS } from '../services/interpreter/TurnRequest';
+import { useCapabilitiesStore } from './capabilitiesStore';
 import { useConnectivityStore } from './connectivityStore';
 import { getInterpreter, openSession, startRecording, stopRecording } from './interpreterStore';
 
@@ -136,7 +137,7 @@ describe('engine failures', () => {
   });
 
   it("uses the phone's voice when the server has none", async () => {
-    fakeDevice.phoneVoiceLocales = ['en-US'];
+    useCapabilitiesStore.setState({ phoneVoiceLanguages: ['en'] });
     await recordSpeech('own');
     await fakeServer.socket.answer({ ...KOREAN_ANSWER, speechStatus: 'noVoice' });
 
@@ -144,6 +145,7 @@ describe('engine failures', () => {
   });
 
   it('shows text only when the phone has no voice either', async () => {
+    useCapabilitiesStore.setState({ phoneVoiceLanguages: [] });
     await recordSpeech('own');
     await fakeServer.socket.answer({ ...KOREAN_ANSWER, speechStatus: 'noVoice' });
 

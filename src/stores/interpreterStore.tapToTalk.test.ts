@@ -249,8 +249,8 @@ describe('actions on a turn', () => {
       sentences: ['Hello.', { text: 'Start welding.', termRanges: [{ start: 6, end: 13 }] }],
     });
 
-    const [{ translation, termRanges }] = getTurns();
-    expect(termRanges.map(({ start, end }) => translation.slice(start, end))).toEqual(['welding']);
+    const [{ translation, translationTermRanges }] = getTurns();
+    expect(translationTermRanges.map(({ start, end }) => translation.slice(start, end))).toEqual(['welding']);
   });
 
   it('releases the audio of old finished turns', async () => {

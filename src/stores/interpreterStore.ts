@@ -15,7 +15,7 @@ import { createEmitter } from '../utils/createEmitter';
 import { useConnectivityStore } from './connectivityStore';
 import { setDraftTurns, useInterpreterDraftStore } from './interpreterDraftStore';
 import { addRecentPair, getLanguagePair } from './interpreterPreferencesStore';
-import { getPreferredVoice, loadSpeechClip } from './speechStore';
+import { createPhoneVoiceClip, getPreferredVoice, loadSpeechClip } from './speechStore';
 import { getUnsyncedTerms } from './syncStore';
 import { registerUserStore } from './userStores';
 
@@ -70,6 +70,7 @@ export function openSession(): void {
     }),
     getVoice: getPreferredVoice,
     loadClip: loadSpeechClip,
+    createPhoneVoiceClip,
     onTurnsChange: setDraftTurns,
     onNoSpeech: (noSpeechSide) => useInterpreterStore.setState({ noSpeechSide }),
   });

@@ -76,6 +76,7 @@ export class FakeSocket {
       text,
       source,
       target,
+      termRanges: [],
       sentenceCount: sentences.length,
     });
   }

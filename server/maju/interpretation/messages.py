@@ -87,6 +87,7 @@ class TranscriptMessage(RunMessage):
     source: LanguageCode
     target: LanguageCode
     sentence_count: int
+    term_ranges: list[TextRange]
 
 
 class SentenceMessage(RunMessage):

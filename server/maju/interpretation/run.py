@@ -28,7 +28,12 @@ from maju.interpretation.messages import (
     TranscriptMessage,
 )
 from maju.interpretation.sentences import get_sentence_separator
-from maju.interpretation.translation import TranslatedText, create_sentence_tasks, translate_sentence
+from maju.interpretation.translation import (
+    TranslatedText,
+    create_sentence_tasks,
+    find_term_ranges,
+    translate_sentence,
+)
 from maju.languages import LanguageCode
 from maju.logs import measure_stage
 from maju.schemas import ApiModel
@@ -109,6 +114,7 @@ class Run:
                 source=source,
                 target=target,
                 sentence_count=len(tasks),
+                term_ranges=find_term_ranges(text, source, target, self._turn.terminology),
                 **self._key,
             )
         )

@@ -52,10 +52,7 @@ async def translate_sentence(
     if task.source == task.target:
         return TranslatedText(task.text, [], has_number_mismatch=False)
     enforced = await translate_with_terms(translator, task, terminology, priority)
-    term_ranges = [
-        TextRange(start=count_utf16_units(enforced.text[:start]), end=count_utf16_units(enforced.text[:end]))
-        for start, end in enforced.term_spans
-    ]
+    term_ranges = convert_to_ranges(enforced.text, enforced.term_spans)
     is_mismatch = has_number_mismatch(task.text, task.source, enforced.text, task.target)
     return TranslatedText(enforced.text, term_ranges, is_mismatch)
 
@@ -121,6 +118,21 @@ def join_sentences(sentences: Sequence[TranslatedText], language: LanguageCode) 
         ]
         text += sentence.text
     return TranslatedText(text, term_ranges, any(sentence.has_number_mismatch for sentence in sentences))
+
+
+def find_term_ranges(
+    text: str, source: LanguageCode, target: LanguageCode, terminology: Terminology
+) -> list[TextRange]:
+    """Return the ranges of the glossary terms in the source text."""
+    matches = terminology.find_terms(text, source, target)
+    return convert_to_ranges(text, [(match.start, match.end) for match in matches])
+
+
+def convert_to_ranges(text: str, spans: Sequence[tuple[int, int]]) -> list[TextRange]:
+    return [
+        TextRange(start=count_utf16_units(text[:start]), end=count_utf16_units(text[:end]))
+        for start, end in spans
+    ]
 
 
 def count_utf16_units(text: str) -> int:

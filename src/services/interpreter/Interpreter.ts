@@ -25,6 +25,8 @@ export interface InterpreterOptions {
   getVoice(language: LanguageCode): string | undefined;
   /** Synthesizes a translation for replay when its clips are no longer in memory. */
   loadClip(text: string, language: LanguageCode): Promise<Clip | null>;
+  /** Returns null when the phone has no voice for `language`. */
+  createPhoneVoiceClip(text: string, language: LanguageCode): Clip | null;
   onTurnsChange(turns: Turn[]): void;
   /** A turn from a record button contained no speech and was removed. */
   onNoSpeech(speaker: Side): void;
@@ -187,6 +189,7 @@ export class Interpreter {
       turns: this.turns,
       player: this.player,
       languages: this.options.getSettings().languages,
+      createPhoneVoiceClip: this.options.createPhoneVoiceClip,
       onNoSpeech: this.options.onNoSpeech,
     });
   }

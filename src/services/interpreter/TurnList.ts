@@ -8,7 +8,8 @@ const PENDING_FIELDS = {
   status: 'pending',
   errorCode: null,
   translation: '',
-  termRanges: [],
+  textTermRanges: [],
+  translationTermRanges: [],
   hasNumberMismatch: false,
   isTextOnly: false,
 } satisfies Partial<Turn>;

@@ -1,5 +1,5 @@
 import type { SentenceMessage, TranscriptMessage } from '../../api/generated';
-import { LANGUAGES } from '../../constants/languages';
+import type { LanguageCode } from '../../constants/languages';
 import type { Clip } from '../audio';
 import type { SpeechResult, TurnResult } from './InterpreterConnection';
 import { getDirection, getOppositeSide, type LanguagePair, type Side } from './turn';
@@ -11,6 +11,7 @@ interface TurnResultHandlerOptions {
   turns: TurnList;
   player: TurnPlayer;
   languages: LanguagePair;
+  createPhoneVoiceClip(text: string, language: LanguageCode): Clip | null;
   onNoSpeech(speaker: Side): void;
 }
 
@@ -49,13 +50,13 @@ export class TurnResultHandler implements TurnRequestListener {
     player.completeTurn(this.turnId);
   }
 
-  private applyTranscript({ text, source, sentenceCount }: TranscriptMessage): void {
+  private applyTranscript({ text, source, sentenceCount, termRanges }: TranscriptMessage): void {
     const { turns, languages } = this.options;
     this.sentenceCount = sentenceCount;
     const direction =
       turns.findTurn(this.turnId)?.direction ??
       getDirection(languages, source === languages.own ? 'own' : 'facing');
-    turns.updateTurn(this.turnId, { text, direction });
+    turns.updateTurn(this.turnId, { text, direction, textTermRanges: termRanges });
   }
 
   private appendSentence(sentence: SentenceMessage): void {
@@ -69,25 +70,24 @@ export class TurnResultHandler implements TurnRequestListener {
     }));
     this.options.turns.updateTurn(this.turnId, {
       translation: prefix + sentence.text,
-      termRanges: [...turn.termRanges, ...sentenceRanges],
+      translationTermRanges: [...turn.translationTermRanges, ...sentenceRanges],
       hasNumberMismatch: turn.hasNumberMismatch || sentence.hasNumberMismatch,
       status: this.sentenceTexts.length === this.sentenceCount ? 'done' : 'pending',
     });
   }
 
   private playSpeech(speech: SpeechResult): void {
-    const { turns, player } = this.options;
+    const { turns, player, createPhoneVoiceClip } = this.options;
     const direction = turns.findTurn(this.turnId)?.direction;
     if (!direction) return;
-    if (speech.status === 'failed') {
+    const clip =
+      speech.status === 'noVoice'
+        ? createPhoneVoiceClip(this.sentenceTexts[speech.index], direction.target)
+        : speech.clip;
+    if (!clip) {
       turns.updateTurn(this.turnId, { isTextOnly: true });
       return;
     }
-    const clip: Clip = speech.clip ?? {
-      kind: 'phoneVoice',
-      text: this.sentenceTexts[speech.index] ?? '',
-      locale: LANGUAGES[direction.target].locale,
-    };
     this.clips.push(clip);
     player.addClip(this.turnId, { clip, listener: getOppositeSide(direction.speaker) });
   }

@@ -14,6 +14,8 @@ const directionSchema = z.object({
   target: languageSchema,
 });
 
+const textRangesSchema = z.array(z.object({ start: z.number(), end: z.number() }));
+
 export const turnSchema = z.object({
   id: z.string(),
   sequenceNumber: z.number(),
@@ -25,8 +27,9 @@ export const turnSchema = z.object({
   /** The transcript or typed text; empty until transcribed. */
   text: z.string(),
   translation: z.string(),
-  /** Glossary terms, as ranges of `translation`. */
-  termRanges: z.array(z.object({ start: z.number(), end: z.number() })),
+  /** The glossary terms in `text` and in `translation`. */
+  textTermRanges: textRangesSchema,
+  translationTermRanges: textRangesSchema,
   hasNumberMismatch: z.boolean(),
   /** Synthesis or playback of `translation` failed, or its language has no voice. */
   isTextOnly: z.boolean(),

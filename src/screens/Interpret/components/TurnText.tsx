@@ -23,11 +23,15 @@ export function TurnText({ turn, side, isSelected }: TurnTextProps) {
   const route = useAudioRoute();
   if (!turn.direction) return null;
 
-  const original = { children: turn.text, language: turn.direction.source };
+  const original = {
+    children: turn.text,
+    language: turn.direction.source,
+    underlinedRanges: turn.textTermRanges,
+  };
   const translation = {
     children: turn.translation,
     language: turn.direction.target,
-    underlinedRanges: turn.termRanges,
+    underlinedRanges: turn.translationTermRanges,
   };
   const isSpeaker = turn.direction.speaker === side;
   const [mainText, secondaryText] = isSpeaker ? [original, translation] : [translation, original];
