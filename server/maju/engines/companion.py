@@ -1,0 +1,79 @@
+"""The Companion interface. Its structured results are proposals: callers validate them before use."""
+
+from collections.abc import AsyncIterator, Sequence
+from dataclasses import dataclass
+from datetime import date
+from typing import Annotated, Literal, Protocol
+
+from pydantic import BaseModel, Field
+
+from maju.engines.chat_messages import ChatMessage
+
+ShortText = Annotated[str, Field(min_length=1, max_length=40)]
+Sentence = Annotated[str, Field(min_length=1, max_length=200)]
+
+
+@dataclass(frozen=True)
+class UserStatement:
+    text: str
+    local_date: date
+    language: str
+
+
+@dataclass(frozen=True)
+class KnownMemory:
+    text: str
+    date: "StatedDate | None"
+
+
+class StatedDate(BaseModel):
+    calendar: Literal["solar", "korean_lunar", "chinese_lunar", "vietnamese_lunar"]
+    year: int | None = Field(ge=1900, le=2100)
+    month: int = Field(ge=1, le=12)
+    day: int = Field(ge=1, le=31)
+    is_leap_month: bool
+    is_recurring: bool
+    occasion: Literal["birthday", "anniversary", "other"]
+
+
+class MemoryProposal(BaseModel):
+    statement_index: int = Field(ge=0, le=99)
+    quote: Sentence
+    text: Sentence
+    date: StatedDate | None
+    known_memory_index: int | None = Field(ge=0, le=99)
+
+
+class WordProposal(BaseModel):
+    is_last_word_real: bool
+    words: list[ShortText] = Field(max_length=8)
+
+
+class Riddle(BaseModel):
+    answer: ShortText
+    alternative_answers: list[ShortText] = Field(max_length=5)
+    question: Sentence
+    hints: list[Sentence] = Field(min_length=2, max_length=2)
+
+
+class Companion(Protocol):
+    @property
+    def prompt_token_budget(self) -> int:
+        """The estimated tokens that the messages of `stream_reply` may take."""
+
+    @property
+    def supports_images(self) -> bool: ...
+
+    def stream_reply(self, messages: Sequence[ChatMessage]) -> AsyncIterator[str]: ...
+
+    async def extract_memories(
+        self, statements: Sequence[UserStatement], known_memories: Sequence[KnownMemory]
+    ) -> list[MemoryProposal]:
+        """Propose memories from `statements`, oldest first. `known_memories` are newest first."""
+
+    async def propose_words(
+        self, language: str, played_words: Sequence[str], initials: Sequence[str]
+    ) -> WordProposal:
+        """Judge the last of `played_words` and propose words that begin with one of `initials`."""
+
+    async def create_riddle(self, language: str, used_answers: Sequence[str]) -> Riddle: ...
