@@ -8,6 +8,7 @@ from typing import Annotated, Literal, Protocol
 from pydantic import BaseModel, Field
 
 from maju.engines.chat_messages import ChatMessage
+from maju.languages import LanguageCode
 
 ShortText = Annotated[str, Field(min_length=1, max_length=40)]
 Sentence = Annotated[str, Field(min_length=1, max_length=200)]
@@ -17,7 +18,7 @@ Sentence = Annotated[str, Field(min_length=1, max_length=200)]
 class UserStatement:
     text: str
     local_date: date
-    language: str
+    language: LanguageCode
 
 
 @dataclass(frozen=True)
@@ -72,8 +73,8 @@ class Companion(Protocol):
         """Propose memories from `statements`, oldest first. `known_memories` are newest first."""
 
     async def propose_words(
-        self, language: str, played_words: Sequence[str], initials: Sequence[str]
+        self, language: LanguageCode, played_words: Sequence[str], initials: Sequence[str]
     ) -> WordProposal:
         """Judge the last of `played_words` and propose words that begin with one of `initials`."""
 
-    async def create_riddle(self, language: str, used_answers: Sequence[str]) -> Riddle: ...
+    async def create_riddle(self, language: LanguageCode, used_answers: Sequence[str]) -> Riddle: ...

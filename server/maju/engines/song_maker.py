@@ -1,11 +1,13 @@
 from dataclasses import dataclass
-from typing import Literal, Protocol
+from typing import Protocol
+
+from maju.languages import LanguageCode
 
 
 @dataclass(frozen=True)
 class SongAudio:
     content: bytes
-    extension: Literal["mp3", "wav"]
+    media_type: str
 
 
 class SongGenerationError(Exception):
@@ -13,7 +15,7 @@ class SongGenerationError(Exception):
 
 
 class SongMaker(Protocol):
-    async def submit_song(self, lyrics: str, style: str, language: str) -> str:
+    async def submit_song(self, lyrics: str, style: str, language: LanguageCode) -> str:
         """Start generating a song and return the engine's task id."""
 
     async def fetch_song(self, task_id: str) -> SongAudio | None:
