@@ -1,0 +1,17 @@
+import { getErrorCodeMessage } from '../i18n/errorMessages';
+import { ErrorState } from './ErrorState';
+import { LoadingState } from './LoadingState';
+import { OfflineState } from './OfflineState';
+
+interface RequestStateProps {
+  /** Null while the request is running. */
+  errorCode: string | null;
+  onRetry: () => void;
+}
+
+/** Stands in for content that has not arrived: loading, offline or failed. */
+export function RequestState({ errorCode, onRetry }: RequestStateProps) {
+  if (errorCode === null) return <LoadingState />;
+  if (errorCode === 'network') return <OfflineState onRetry={onRetry} />;
+  return <ErrorState message={errorCode === 'unknown' ? undefined : getErrorCodeMessage(errorCode)} onRetry={onRetry} />;
+}
