@@ -150,8 +150,9 @@ async function requestReply(userId: string, message: OutgoingMessage): Promise<v
   const { id, text, image, language } = message;
   updateChat(userId, { activeMessageId: id, replyText: '' });
   try {
-    const localDate = formatISO(new Date(), { representation: 'date' });
-    const lunarOccurrences = await getLunarOccurrences(await loadRecords('memories'));
+    const now = new Date();
+    const localDate = formatISO(now, { representation: 'date' });
+    const lunarOccurrences = await getLunarOccurrences(await loadRecords('memories'), now);
     const exchange = await streamReply({ id, text, image, language, localDate, lunarOccurrences }, (replyText) =>
       updateChat(userId, { replyText }),
     );

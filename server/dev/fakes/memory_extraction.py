@@ -4,9 +4,10 @@ import calendar
 import re
 from collections.abc import Sequence
 from datetime import date, timedelta
-from typing import Literal
 
 from maju.engines.companion import KnownMemory, MemoryProposal, StatedDate, UserStatement
+from maju.memories.dates import Calendar
+from maju.memories.models import Occasion
 
 MONTH_NUMBERS = {name.lower(): number for number, name in enumerate(calendar.month_abbr) if name}
 MONTH = (
@@ -123,20 +124,20 @@ def _parse_label(clause: str) -> str | None:
 
 def _parse_calendar(
     clause: str, language: str
-) -> Literal["solar", "korean_lunar", "chinese_lunar", "vietnamese_lunar"] | None:
+) -> Calendar | None:
     text = clause.lower()
     if "solar" in text or "양력" in text:
         return "solar"
     if "lunar" not in text and "음력" not in text:
         return None
     if "chinese" in text or language == "zh":
-        return "chinese_lunar"
+        return "chineseLunar"
     if "vietnamese" in text or language == "vi":
-        return "vietnamese_lunar"
-    return "korean_lunar"
+        return "vietnameseLunar"
+    return "koreanLunar"
 
 
-def _parse_occasion(label: str) -> Literal["birthday", "anniversary", "other"]:
+def _parse_occasion(label: str) -> Occasion:
     if BIRTHDAY_PATTERN.search(label):
         return "birthday"
     return "anniversary" if ANNIVERSARY_PATTERN.search(label) else "other"

@@ -1,6 +1,7 @@
 """Generates the reply to a stored user message."""
 
 from collections.abc import AsyncIterator
+from contextlib import aclosing
 
 from maju.companion.instructions import load_instructions
 from maju.companion.memory_selection import load_memory_summaries
@@ -32,10 +33,11 @@ async def generate_reply(
         prompt = await _load_prompt(context, message, body)
         text = ""
         with measure_stage("companion"):
-            async for delta in context.engines.companion.stream_reply(prompt.messages):
-                storable_delta = UNSTORABLE_CHARACTERS.sub("", delta)
-                text += storable_delta
-                yield ReplyDelta(type="delta", text=storable_delta)
+            async with aclosing(context.engines.companion.stream_reply(prompt.messages)) as deltas:
+                async for delta in deltas:
+                    storable_delta = UNSTORABLE_CHARACTERS.sub("", delta)
+                    text += storable_delta
+                    yield ReplyDelta(type="delta", text=storable_delta)
         if not text.strip():
             raise EngineError("the companion's reply is empty")
         recalled_ids = [

@@ -13,7 +13,7 @@ from maju.companion.memory_selection import (
     list_upcoming_memories,
     rank_memories,
 )
-from maju.companion.token_budget import take_within_budget, truncate_text
+from maju.engines.token_budget import take_within_budget, truncate_text
 from maju.engines.chat_messages import ChatMessage, estimate_message_tokens, estimate_tokens
 from maju.languages import ENGLISH_NAMES, LanguageCode
 

@@ -6,6 +6,7 @@ from pydantic import Base64Bytes, Field, StringConstraints, model_validator
 
 from maju.companion.models import Role
 from maju.languages import LanguageCode
+from maju.memories.schemas import MemoryRecord
 from maju.schemas import MAX_TEXT_LENGTH, ApiModel
 
 MAX_INSTRUCTION_LENGTH = 1_000
@@ -68,6 +69,11 @@ class ReplyFailure(ApiModel):
 
 
 ReplyEvent = Annotated[ReplyDelta | CompanionExchange | ReplyFailure, Field(discriminator="type")]
+
+
+class ExtractionResponse(ApiModel):
+    memories: list[MemoryRecord] = Field(description="The memories that this call created or corrected.")
+    has_more: bool = Field(description="Whether unread messages remain.")
 
 
 class InstructionBody(ApiModel):

@@ -6,7 +6,7 @@ import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
 import { colors, radii, sizes, spacing, withOpacity } from '../../../constants/theme';
 import { useSurroundingLanguage } from '../../../hooks/useSurroundingLanguage';
-import { formatMemoryDate } from '../../../i18n/memoryDates';
+import { formatMemoryDate } from '../../../services/reminders/formatMemoryDate';
 import { showToast } from '../../../services/feedback/toasts';
 import type { Memory } from '../../../services/sync/records';
 import { deleteRecords } from '../../../stores/syncStore';
