@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { Chip, ChipRow } from '../../components/Chip';
-import { LanguageRow } from '../../components/LanguageRow';
+import { LanguageField } from '../../components/LanguageField';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionLabel } from '../../components/SectionLabel';
@@ -83,7 +83,7 @@ export function SongsScreen({ navigation }: RootScreenProps<'Songs'>) {
           />
         ))}
       </ChipRow>
-      <LanguageRow label={t('games.language')} language={language} onChange={setLanguage} />
+      <LanguageField label={t('games.language')} language={language} onChange={setLanguage} />
       <SongList />
     </Screen>
   );

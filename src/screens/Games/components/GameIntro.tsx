@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { LanguageRow } from '../../../components/LanguageRow';
+import { LanguageField } from '../../../components/LanguageField';
 import { Screen } from '../../../components/Screen';
 import type { LanguageCode } from '../../../constants/languages';
 import { colors, gradients, spacing } from '../../../constants/theme';
@@ -43,7 +43,7 @@ export function GameIntro({ header, previousLanguage, renderArtwork, getRule, sc
           {scoring}
         </AppText>
       </Card>
-      <LanguageRow label={t('games.language')} language={language} onChange={setLanguage} />
+      <LanguageField label={t('games.language')} language={language} onChange={setLanguage} />
     </Screen>
   );
 }

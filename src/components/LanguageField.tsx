@@ -6,14 +6,14 @@ import { Flag } from './Flag';
 import { LanguagePickerSheet } from './LanguagePickerSheet';
 import { ListRow } from './ListRow';
 
-interface LanguageRowProps {
+interface LanguageFieldProps {
   label: string;
   language: LanguageCode;
   onChange: (language: LanguageCode) => void;
 }
 
 /** A row that shows `language` and opens the picker. */
-export function LanguageRow({ label, language, onChange }: LanguageRowProps) {
+export function LanguageField({ label, language, onChange }: LanguageFieldProps) {
   const { t } = useTranslation();
   const [isPicking, setIsPicking] = useState(false);
   return (
