@@ -4,11 +4,15 @@ from dataclasses import fields
 
 from dev.fakes.behavior import FakeControls
 from dev.fakes.call_media import FakeCallMedia
+from dev.fakes.companion import FakeCompanion
 from dev.fakes.mailer import FakeMailer
+from dev.fakes.song_maker import FakeSongMaker
 from dev.fakes.speech_to_text import FakeSpeechToText
 from dev.fakes.summarizer import FakeSummarizer
 from dev.fakes.text_to_speech import FakeTextToSpeech
 from dev.fakes.translator import FakeTranslator
+from maju.engines.ace_step import create_song_maker
+from maju.engines.chat_companion import ChatCompanion
 from maju.engines.chat_summarizer import ChatSummarizer
 from maju.engines.chat_translator import ChatTranslator
 from maju.engines.container import Engines
@@ -33,6 +37,8 @@ def create_development_engines(settings: Settings) -> Engines:
         speech_to_text=create_speech_to_text(settings) if settings.stt_url else FakeSpeechToText(controls),
         translator=ChatTranslator(chat_client) if chat_client else FakeTranslator(controls),
         summarizer=ChatSummarizer(chat_client) if chat_client else FakeSummarizer(controls),
+        companion=ChatCompanion(chat_client) if chat_client else FakeCompanion(controls),
+        song_maker=create_song_maker(settings) or FakeSongMaker(controls),
         text_to_speech=create_text_to_speech(settings) if has_real_speech else FakeTextToSpeech(controls),
     )
 

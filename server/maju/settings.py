@@ -80,6 +80,10 @@ class Settings(BaseSettings):
     tts_concurrency: int = Field(default=4, ge=1)
     espeak_enabled: bool = True
 
+    # Songs
+    song_url: str | None = None
+    song_api_key: SecretStr | None = None
+
 
 SettingsType = TypeVar("SettingsType", bound=Settings)
 

@@ -13,5 +13,10 @@ interface RequestStateProps {
 export function RequestState({ errorCode, onRetry }: RequestStateProps) {
   if (errorCode === null) return <LoadingState />;
   if (errorCode === 'network') return <OfflineState onRetry={onRetry} />;
-  return <ErrorState message={errorCode === 'unknown' ? undefined : getErrorCodeMessage(errorCode)} onRetry={onRetry} />;
+  return (
+    <ErrorState
+      message={errorCode === 'unknown' ? undefined : getErrorCodeMessage(errorCode)}
+      onRetry={onRetry}
+    />
+  );
 }

@@ -14,6 +14,14 @@ const SimultaneousScreen = lazyScreen(
   'SimultaneousScreen',
   { isPrefetched: true },
 );
+const InstructionsScreen = lazyScreen(
+  () => import('../screens/Companion/InstructionsScreen'),
+  'InstructionsScreen',
+);
+const WordChainScreen = lazyScreen(() => import('../screens/Games/WordChainScreen'), 'WordChainScreen');
+const RiddlesScreen = lazyScreen(() => import('../screens/Games/RiddlesScreen'), 'RiddlesScreen');
+const SongsScreen = lazyScreen(() => import('../screens/Songs/SongsScreen'), 'SongsScreen');
+const SongScreen = lazyScreen(() => import('../screens/Songs/SongScreen'), 'SongScreen');
 const DialectsScreen = lazyScreen(() => import('../screens/Dialects/DialectsScreen'), 'DialectsScreen');
 const DialectScreen = lazyScreen(() => import('../screens/Dialects/DialectScreen'), 'DialectScreen');
 const NoteScreen = lazyScreen(() => import('../screens/Notes/NoteScreen'), 'NoteScreen', {
@@ -31,6 +39,11 @@ export function RootNavigator() {
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="FaceToFace" component={FaceToFaceScreen} options={{ gestureEnabled: false }} />
       <Stack.Screen name="Simultaneous" component={SimultaneousScreen} />
+      <Stack.Screen name="Instructions" component={InstructionsScreen} />
+      <Stack.Screen name="WordChain" component={WordChainScreen} />
+      <Stack.Screen name="Riddles" component={RiddlesScreen} />
+      <Stack.Screen name="Songs" component={SongsScreen} />
+      <Stack.Screen name="Song" component={SongScreen} />
       <Stack.Screen name="Dialects" component={DialectsScreen} />
       <Stack.Screen name="Dialect" component={DialectScreen} />
       <Stack.Screen name="Note" component={NoteScreen} getId={({ params }) => params.conversationId} />

@@ -12,6 +12,7 @@ export const linking: LinkingOptions<RootStackParamList> = {
       Tabs: {
         screens: {
           Interpret: '',
+          Companion: 'companion',
           Notes: 'notes',
           Settings: 'settings',
         },
@@ -19,6 +20,11 @@ export const linking: LinkingOptions<RootStackParamList> = {
       FaceToFace: 'face-to-face',
       Simultaneous: 'listen',
       Note: 'notes/:conversationId',
+      Instructions: 'companion/instructions',
+      WordChain: 'companion/word-chain',
+      Riddles: 'companion/riddles',
+      Songs: 'songs',
+      Song: 'songs/:songId',
       Dialects: 'dialects',
       Dialect: 'dialects/:dialect',
     },

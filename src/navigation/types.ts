@@ -4,6 +4,8 @@ import type { StackScreenProps } from '@react-navigation/stack';
 
 export type TabParamList = {
   Interpret: undefined;
+  /** `draft` prefills the composer. */
+  Companion: { draft?: string } | undefined;
   Notes: undefined;
   Settings: undefined;
 };
@@ -13,6 +15,11 @@ export type RootStackParamList = {
   FaceToFace: undefined;
   Simultaneous: undefined;
   Note: { conversationId: string };
+  Instructions: undefined;
+  WordChain: undefined;
+  Riddles: undefined;
+  Songs: undefined;
+  Song: { songId: string };
   Dialects: undefined;
   Dialect: { dialect: string };
 };

@@ -61,11 +61,17 @@ function updateChat(userId: string, change: Partial<ChatState>): void {
 }
 
 /** Merges `messages`, and drops the outgoing messages that are among them. */
-function storeMessages(userId: string, messages: CompanionMessageResponse[], change: Partial<ChatState>): void {
+function storeMessages(
+  userId: string,
+  messages: CompanionMessageResponse[],
+  change: Partial<ChatState>,
+): void {
   const messagesById = new Map(messages.map((message) => [message.id, message]));
   const sortedMessages = [...messagesById.values()].sort((first, second) => first.sequence - second.sequence);
   const { outgoingMessages } = useChatStore.getState();
-  outgoingMessages.filter(({ id }) => messagesById.has(id)).forEach(({ id }) => removeOutgoingMessage(userId, id));
+  outgoingMessages
+    .filter(({ id }) => messagesById.has(id))
+    .forEach(({ id }) => removeOutgoingMessage(userId, id));
   cacheMessages(userId, sortedMessages);
   updateChat(userId, {
     ...change,
@@ -87,7 +93,10 @@ export async function refreshMessages(): Promise<void> {
     const receivedMeanwhile = useChatStore
       .getState()
       .messages.filter(({ id, sequence }) => !knownIds.has(id) && sequence > oldestSequence);
-    storeMessages(userId, [...data.messages, ...receivedMeanwhile], { hasOlder: data.hasOlder, hasLoaded: true });
+    storeMessages(userId, [...data.messages, ...receivedMeanwhile], {
+      hasOlder: data.hasOlder,
+      hasLoaded: true,
+    });
   } catch (error) {
     updateChat(userId, { loadErrorCode: getErrorCode(error) });
   }
@@ -153,8 +162,9 @@ async function requestReply(userId: string, message: OutgoingMessage): Promise<v
     const now = new Date();
     const localDate = formatISO(now, { representation: 'date' });
     const lunarOccurrences = await getLunarOccurrences(await loadRecords('memories'), now);
-    const exchange = await streamReply({ id, text, image, language, localDate, lunarOccurrences }, (replyText) =>
-      updateChat(userId, { replyText }),
+    const exchange = await streamReply(
+      { id, text, image, language, localDate, lunarOccurrences },
+      (replyText) => updateChat(userId, { replyText }),
     );
     if (userId !== getCurrentUserId()) return;
     const messages = [...useChatStore.getState().messages, exchange.message, exchange.reply];

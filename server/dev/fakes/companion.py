@@ -19,7 +19,10 @@ MAX_PROPOSED_WORD_COUNT = 8
 
 # Each pair is English, then Korean.
 PHOTO_REPLY = ("What a nice photo! Where did you take it?", "멋진 사진이네요! 어디에서 찍었어요?")
-DATE_REPLY = ("That’s a day to celebrate! Shall we write a song for it?", "뜻깊은 날이네요! 노래를 만들어 볼까요?")
+DATE_REPLY = (
+    "That’s a day to celebrate! Shall we write a song for it?",
+    "뜻깊은 날이네요! 노래를 만들어 볼까요?",
+)
 RECALL_REPLY = ("Here is what I remember: {}", "제가 기억하는 내용이에요: {}")
 NO_MEMORY_REPLY = ("Nothing yet. Tell me about yourself!", "아직 없어요. 당신의 이야기를 들려주세요!")
 DEFAULT_REPLY = ("I’m listening. Tell me more!", "듣고 있어요. 더 이야기해 주세요!")
@@ -49,7 +52,11 @@ class FakeCompanion:
         self, language: LanguageCode, played_words: Sequence[str], initials: Sequence[str]
     ) -> WordProposal:
         await self._controls.apply_behavior("companion")
-        words = [word for word in WORDS.get(language, WORDS["en"]) if not find_violation(word, played_words, language)]
+        words = [
+            word
+            for word in WORDS.get(language, WORDS["en"])
+            if not find_violation(word, played_words, language)
+        ]
         # One opening word makes every game start alike, which browser tests rely on.
         word_count = MAX_PROPOSED_WORD_COUNT if played_words else 1
         return WordProposal(is_last_word_real=True, words=words[:word_count])
@@ -57,7 +64,9 @@ class FakeCompanion:
     async def create_riddle(self, language: LanguageCode, used_answers: Sequence[str]) -> Riddle:
         await self._controls.apply_behavior("companion")
         last_use_indexes = {answer: index for index, answer in enumerate(used_answers)}
-        return min(RIDDLES.get(language, RIDDLES["en"]), key=lambda riddle: last_use_indexes.get(riddle.answer, -1))
+        return min(
+            RIDDLES.get(language, RIDDLES["en"]), key=lambda riddle: last_use_indexes.get(riddle.answer, -1)
+        )
 
 
 def compose_reply(messages: Sequence[ChatMessage]) -> str:

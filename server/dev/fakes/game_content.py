@@ -12,15 +12,17 @@ _WORD_LISTS = {
         "window whale winter xylophone yacht yogurt yard zebra zoo"
     ),
     "ko": (
-        "사과 과자 과일 자전거 자동차 거미 거울 미소 미역 소나기 소리 기차 기러기 차표 차고 표지 지도 지구 "
+        "사과 과자 과일 자전거 자동차 거미 거울 미소 미역 소나기 소리 기차 기러기 차표 차고 표지 "
         "도시 도로 시계 시장 계란 계단 난로 노래 노력 내일 일기 일요일 역사 사자 사진 진주 주사 주전자 구두 "
         "두부 부자 부산 산소 장미 이사 이불 불고기 고래 고기 단어 어머니 나무 나비 무지개 개미 비누 누나 "
-        "바다 다리 라디오 오리 우유 유리 수박 박수 학교 교실 실내 가수 가방 방울 울타리 하마 마차 아기 전화 화가"
+        "바다 다리 라디오 오리 우유 유리 수박 박수 학교 교실 실내 가수 가방 방울 울타리 "
+        "지도 지구 하마 마차 아기 전화 화가"
     ),
     "ja": (
         "りんご ごりら らっぱ ぱんだ だるま まくら らくだ だんご ごま まど どんぐり りす すいか かさ さかな "
         "なす すずめ めがね ねこ こあら こま あめ いぬ うみ えき おに きつね くるま けむり しか せみ そら "
-        "たまご ちず つくえ てがみ とけい にわ ぬの のり はな ひこうき ふね へび ほし みず むし もも やま ゆき"
+        "たまご ちず つくえ てがみ とけい にわ ぬの のり "
+        "はな ひこうき ふね へび ほし みず むし もも やま ゆき"
     ),
 }
 WORDS = {language: word_list.split() for language, word_list in _WORD_LISTS.items()}
@@ -29,10 +31,20 @@ WORDS = {language: word_list.split() for language, word_list in _WORD_LISTS.item
 _RIDDLE_ROWS = {
     "en": [
         ("piano", "I have 88 keys but open no doors. What am I?", "I make music.", "I am black and white."),
-        ("towel", "The more I dry, the wetter I get. What am I?", "I hang on a wall.", "You need me after a bath."),
+        (
+            "towel",
+            "The more I dry, the wetter I get. What am I?",
+            "I hang on a wall.",
+            "You need me after a bath.",
+        ),
         ("clock/watch", "I have a face and two hands, but no arms. What am I?", "I never stop.", "I tick."),
         ("egg", "You must break me before you use me. What am I?", "I am in your kitchen.", "A hen gave me."),
-        ("shadow", "I follow you all day and leave at night. What am I?", "I weigh nothing.", "I need light."),
+        (
+            "shadow",
+            "I follow you all day and leave at night. What am I?",
+            "I weigh nothing.",
+            "I need light.",
+        ),
         ("needle", "I have one eye but cannot see. What am I?", "I am sharp.", "I pull a thread."),
     ],
     "ko": [

@@ -19,7 +19,9 @@ YEAR = r"(?:,? (?P<year>(?:19|20)\d\d))?"
 DATE_PATTERNS = [
     re.compile(rf"\b{MONTH} (?:the )?{DAY}{YEAR}", re.IGNORECASE),
     re.compile(rf"\b{DAY} (?:of )?{MONTH}{YEAR}", re.IGNORECASE),
-    re.compile(r"(?:(?P<year>(?:19|20)\d\d)년 ?)?(?:음력 ?)?(?:윤달? ?)?(?P<month>\d{1,2})월 ?(?P<day>\d{1,2})일"),
+    re.compile(
+        r"(?:(?P<year>(?:19|20)\d\d)년 ?)?(?:음력 ?)?(?:윤달? ?)?(?P<month>\d{1,2})월 ?(?P<day>\d{1,2})일"
+    ),
     re.compile(r"(?P<year>(?:19|20)\d\d/)?\b(?P<month>\d{1,2})/(?P<day>\d{1,2})\b"),
 ]
 DAY_OFFSETS = {"today": 0, "오늘": 0, "tomorrow": 1, "내일": 1}
@@ -37,7 +39,9 @@ LABEL_PATTERNS = [
 ]
 BIRTHDAY_PATTERN = re.compile(r"birthday|생일|생신", re.IGNORECASE)
 ANNIVERSARY_PATTERN = re.compile(r"anniversary|기념일", re.IGNORECASE)
-CORRECTION_PATTERN = re.compile(r"\b(?:sorry|actually|i mean|i meant|oops|no,)|아니|미안|죄송|사실", re.IGNORECASE)
+CORRECTION_PATTERN = re.compile(
+    r"\b(?:sorry|actually|i mean|i meant|oops|no,)|아니|미안|죄송|사실", re.IGNORECASE
+)
 FACT_PATTERN = re.compile(
     r"\bI (?:work|live|like|love|study|passed|don['’]t eat|do not eat|am allergic)\b.+"
     r"|\bmy name is .+"
@@ -122,9 +126,7 @@ def _parse_label(clause: str) -> str | None:
     return None
 
 
-def _parse_calendar(
-    clause: str, language: str
-) -> Calendar | None:
+def _parse_calendar(clause: str, language: str) -> Calendar | None:
     text = clause.lower()
     if "solar" in text or "양력" in text:
         return "solar"

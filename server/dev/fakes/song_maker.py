@@ -30,7 +30,10 @@ class FakeSongMaker:
 
 def synthesize_tune() -> bytes:
     times = np.arange(int(SAMPLE_RATE * NOTE_SECONDS)) / SAMPLE_RATE
-    notes = [np.sin(2 * np.pi * MIDDLE_C_HERTZ * 2 ** (semitone / 12) * times) * np.exp(-8 * times) for semitone in MELODY]
+    notes = [
+        np.sin(2 * np.pi * MIDDLE_C_HERTZ * 2 ** (semitone / 12) * times) * np.exp(-8 * times)
+        for semitone in MELODY
+    ]
     output = io.BytesIO()
     with wave.open(output, "wb") as writer:
         writer.setparams((1, 2, SAMPLE_RATE, 0, "NONE", ""))

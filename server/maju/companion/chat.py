@@ -49,7 +49,9 @@ async def generate_reply(
     )
 
 
-async def _load_prompt(context: AppContext, message: CompanionMessage, body: CompanionMessageCreate) -> Prompt:
+async def _load_prompt(
+    context: AppContext, message: CompanionMessage, body: CompanionMessageCreate
+) -> Prompt:
     async with context.database() as session:
         memories = await load_memory_summaries(session, message.user_id)
         exchanges = await load_recent_exchanges(session, message.user_id)
@@ -58,7 +60,9 @@ async def _load_prompt(context: AppContext, message: CompanionMessage, body: Com
 
     async def convert_user_message(row: CompanionMessage) -> ChatMessage:
         if row is photo_message and row.image_file_id and context.engines.companion.supports_images:
-            image = ChatImage(data=await context.storage.read_file(row.image_file_id), media_type="image/jpeg")
+            image = ChatImage(
+                data=await context.storage.read_file(row.image_file_id), media_type="image/jpeg"
+            )
             return ChatMessage(role="user", text=row.text, images=(image,))
         return ChatMessage(role="user", text=row.text or "(photo)")
 

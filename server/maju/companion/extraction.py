@@ -73,7 +73,9 @@ async def _load_batch(session: AsyncSession, user_id: UUID, token_budget: int) -
 async def _request_memories(
     context: AppContext, messages: Sequence[CompanionMessage], summaries: Sequence[MemorySummary]
 ) -> list[StatedMemory]:
-    statements = [UserStatement(row.text, row.local_date or row.created_at.date(), row.language) for row in messages]
+    statements = [
+        UserStatement(row.text, row.local_date or row.created_at.date(), row.language) for row in messages
+    ]
     query = " ".join(row.text for row in reversed(messages))
     known = rank_memories(summaries, query, summaries[:LATEST_MEMORY_COUNT])[:MAX_KNOWN_MEMORY_COUNT]
     try:
@@ -88,7 +90,9 @@ async def _request_memories(
     stated_memories = []
     for proposal in sorted(proposals, key=lambda item: item.statement_index):
         index = proposal.statement_index
-        if index < len(messages) and (stated := validate_proposal(proposal, messages[index].id, statements[index], known)):
+        if index < len(messages) and (
+            stated := validate_proposal(proposal, messages[index].id, statements[index], known)
+        ):
             stated_memories.append(stated)
     return stated_memories
 
@@ -107,5 +111,7 @@ async def _record_failure(context: AppContext, messages: Sequence[CompanionMessa
         await session.execute(
             update(CompanionMessage)
             .where(CompanionMessage.id.in_(row.id for row in messages), CompanionMessage.needs_extraction)
-            .values(extraction_failure_count=failure_count, needs_extraction=failure_count < MAX_FAILURE_COUNT)
+            .values(
+                extraction_failure_count=failure_count, needs_extraction=failure_count < MAX_FAILURE_COUNT
+            )
         )

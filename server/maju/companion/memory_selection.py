@@ -32,7 +32,12 @@ async def load_memory_summaries(session: AsyncSession, user_id: UUID) -> list[Me
         .where(Memory.user_id == user_id)
         .order_by(Memory.sync_version.desc())
     )
-    return [MemorySummary(memory_id, text, MemoryDate.model_validate(date_json) if date_json else None, recurring, occasion) for memory_id, text, date_json, recurring, occasion in rows]
+    return [
+        MemorySummary(
+            memory_id, text, MemoryDate.model_validate(date_json) if date_json else None, recurring, occasion
+        )
+        for memory_id, text, date_json, recurring, occasion in rows
+    ]
 
 
 def find_next_occurrences(

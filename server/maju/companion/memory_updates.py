@@ -71,7 +71,9 @@ async def apply_stated_memories(
             _copy_statement(stated, memory)
             await save_records(session, user_id, [memory])
             changed_memories[memory.id] = memory
-            summaries.insert(0, MemorySummary(memory.id, memory.text, memory.date, memory.recurring, memory.occasion))
+            summaries.insert(
+                0, MemorySummary(memory.id, memory.text, memory.date, memory.recurring, memory.occasion)
+            )
         session.add(MemoryMention(message_id=stated.message_id, memory_id=memory.id if memory else None))
     return list(changed_memories.values())
 
@@ -100,7 +102,11 @@ def _find_same_subject(stated: StatedMemory, summaries: Sequence[MemorySummary])
         if strip_formatting(summary.text) == text:
             return summary.id
         # "Sister's birthday" and "My sister's birthday" on one day are one occasion.
-        if stated.date and _is_same_date(stated.date, summary.date) and _is_rewording(stated.text, summary.text):
+        if (
+            stated.date
+            and _is_same_date(stated.date, summary.date)
+            and _is_rewording(stated.text, summary.text)
+        ):
             return summary.id
     return None
 

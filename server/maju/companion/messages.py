@@ -45,14 +45,18 @@ async def list_messages(context: AppContext, user_id: UUID, before: int | None) 
     if before is not None:
         query = query.where(CompanionMessage.sequence < before)
     async with context.database() as session:
-        rows = (await session.scalars(query.order_by(CompanionMessage.sequence.desc()).limit(PAGE_SIZE + 1))).all()
+        rows = (
+            await session.scalars(query.order_by(CompanionMessage.sequence.desc()).limit(PAGE_SIZE + 1))
+        ).all()
     return CompanionMessagePage(
         messages=[describe_message(context, row) for row in reversed(rows[:PAGE_SIZE])],
         has_older=len(rows) > PAGE_SIZE,
     )
 
 
-async def save_user_message(context: AppContext, user: User, body: CompanionMessageCreate) -> CompanionMessage:
+async def save_user_message(
+    context: AppContext, user: User, body: CompanionMessageCreate
+) -> CompanionMessage:
     """Store body once. A retry with the same id returns the stored message."""
     async with context.database() as session:
         message = await session.get(CompanionMessage, body.id)
@@ -103,7 +107,9 @@ async def load_recent_exchanges(
     return [(row[0], row[1]) for row in rows]
 
 
-async def _insert_user_message(context: AppContext, user: User, body: CompanionMessageCreate) -> CompanionMessage:
+async def _insert_user_message(
+    context: AppContext, user: User, body: CompanionMessageCreate
+) -> CompanionMessage:
     image_file_id = await _save_photo(context, user.id, body.image) if body.image else None
     async with context.database.begin() as session:
         await session.execute(

@@ -13,8 +13,8 @@ from maju.companion.memory_selection import (
     list_upcoming_memories,
     rank_memories,
 )
-from maju.engines.token_budget import take_within_budget, truncate_text
 from maju.engines.chat_messages import ChatMessage, estimate_message_tokens, estimate_tokens
+from maju.engines.token_budget import take_within_budget, truncate_text
 from maju.languages import ENGLISH_NAMES, LanguageCode
 
 MAX_PROMPT_MEMORY_COUNT = 60
@@ -86,7 +86,9 @@ def _select_memory_lines(source: PromptInput, token_budget: int) -> list[tuple[M
     # The previous message names the topic of a short follow-up such as "And her age?".
     query = " ".join([source.message.text, *(message.text for message, _ in source.exchanges[:1])])
     ranked = rank_memories(source.memories, query, upcoming)[:MAX_PROMPT_MEMORY_COUNT]
-    lines = [(memory, _describe_memory(memory, occurrences.get(memory.id), source.today)) for memory in ranked]
+    lines = [
+        (memory, _describe_memory(memory, occurrences.get(memory.id), source.today)) for memory in ranked
+    ]
     return take_within_budget(
         lines, lambda item: estimate_tokens(item[1]) + 1, token_budget - estimate_tokens(MEMORIES_HEADING)
     )

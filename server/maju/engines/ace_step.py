@@ -10,6 +10,7 @@ from maju.engines.engine_client import ENGINE_TIMEOUT_SECONDS, convert_http_erro
 from maju.engines.errors import EngineError
 from maju.engines.song_maker import SongAudio, SongGenerationError
 from maju.languages import LanguageCode
+from maju.settings import Settings
 
 STATUS_PENDING, STATUS_READY = 0, 1
 AUDIO_PATH_PREFIX = "/v1/audio?"
@@ -48,11 +49,17 @@ class TaskOutputs(RootModel[list[TaskOutput]]):
 
 
 class AceStepSongMaker:
-    def __init__(self, url: str, api_key: SecretStr | None, transport: httpx.AsyncBaseTransport | None = None) -> None:
+    def __init__(
+        self, url: str, api_key: SecretStr | None, transport: httpx.AsyncBaseTransport | None = None
+    ) -> None:
         headers = {"Authorization": f"Bearer {api_key.get_secret_value()}"} if api_key else {}
         # The engine is on the operator's own network, so proxy variables must not apply.
         self._http_client = httpx.AsyncClient(
-            base_url=url, headers=headers, timeout=ENGINE_TIMEOUT_SECONDS, transport=transport, trust_env=False
+            base_url=url,
+            headers=headers,
+            timeout=ENGINE_TIMEOUT_SECONDS,
+            transport=transport,
+            trust_env=False,
         )
 
     async def submit_song(self, lyrics: str, style: str, language: LanguageCode) -> str:
@@ -90,3 +97,7 @@ class AceStepSongMaker:
         if not response.is_success:
             raise EngineError(f"engine returned HTTP {response.status_code}")
         return response.content
+
+
+def create_song_maker(settings: Settings) -> AceStepSongMaker | None:
+    return AceStepSongMaker(settings.song_url, settings.song_api_key) if settings.song_url else None

@@ -9,7 +9,7 @@ from pydantic import BaseModel, Field
 from maju.engines.chat_messages import ChatMessage, estimate_message_tokens, serialize_message
 from maju.engines.concurrency import Priority
 from maju.engines.engine_client import ENGINE_TIMEOUT_SECONDS, EngineClient, ModelType, parse_engine_json
-from maju.engines.errors import EngineError
+from maju.engines.errors import EngineError, EngineOutputError
 
 CHAT_COMPLETIONS_PATH = "/v1/chat/completions"
 
@@ -127,8 +127,8 @@ class ChatClient:
         response = await self._client.post_json(body, priority, timeout_seconds)
         choice = parse_engine_json(response, Completion).choices[0]
         if choice.finish_reason == "length":
-            raise EngineError(f"reply was truncated at max_tokens ({body['max_tokens']})")
+            raise EngineOutputError(f"reply was truncated at max_tokens ({body['max_tokens']})")
         content = (choice.message.content or "").replace("\x00", "").strip()
         if not content:
-            raise EngineError("reply is empty")
+            raise EngineOutputError("reply is empty")
         return content

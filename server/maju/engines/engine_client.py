@@ -9,7 +9,7 @@ import httpx
 from pydantic import BaseModel, SecretStr, ValidationError
 
 from maju.engines.concurrency import ConcurrencyLimiter, Priority, limit_duration
-from maju.engines.errors import EngineError, EngineTimeoutError
+from maju.engines.errors import EngineError, EngineOutputError, EngineTimeoutError
 
 ENGINE_TIMEOUT_SECONDS = 15
 RETRY_STATUS_CODES = (429, 503)
@@ -32,7 +32,7 @@ def parse_engine_json(data: bytes | str, model: type[ModelType]) -> ModelType:
     try:
         return model.model_validate_json(data)
     except ValidationError as error:
-        raise EngineError(f"engine response is not a valid {model.__name__}") from error
+        raise EngineOutputError(f"engine response is not a valid {model.__name__}") from error
 
 
 @contextmanager

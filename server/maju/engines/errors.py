@@ -10,6 +10,10 @@ class EngineError(ApiError):
         super().__init__(status_code, code, message)
 
 
+class EngineOutputError(EngineError):
+    """The engine answered, but its output is malformed or truncated. The same input may fail again."""
+
+
 class EngineTimeoutError(EngineError):
     def __init__(self, message: str) -> None:
         super().__init__(message, 504, "engine_timeout")

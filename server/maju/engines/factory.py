@@ -1,5 +1,7 @@
 """Builds the production adapters from settings."""
 
+from maju.engines.ace_step import create_song_maker
+from maju.engines.chat_companion import ChatCompanion
 from maju.engines.chat_summarizer import ChatSummarizer
 from maju.engines.chat_translator import ChatTranslator
 from maju.engines.container import Engines
@@ -21,5 +23,7 @@ def create_engines(settings: Settings) -> Engines:
         speech_to_text=create_speech_to_text(settings),
         translator=ChatTranslator(chat_client),
         summarizer=ChatSummarizer(chat_client),
+        companion=ChatCompanion(chat_client),
+        song_maker=create_song_maker(settings),
         text_to_speech=create_text_to_speech(settings),
     )

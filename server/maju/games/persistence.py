@@ -30,7 +30,9 @@ async def load_game(context: AppContext, game_type: type[GameType], user_id: UUI
 
 async def find_or_create_game(context: AppContext, game_type: type[GameType], user_id: UUID) -> GameType:
     """A created game is not stored until save_game."""
-    return await find_game(context, game_type, user_id) or game_type(user_id=user_id, best_score=0, revision=0)
+    return await find_game(context, game_type, user_id) or game_type(
+        user_id=user_id, best_score=0, revision=0
+    )
 
 
 async def save_game(context: AppContext, game: Game) -> None:

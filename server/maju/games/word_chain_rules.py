@@ -75,7 +75,9 @@ def _split_chain_units(normalized_word: str, language: str) -> list[str]:
         return list(normalized_word.replace("ー", "").translate(SMALL_TO_LARGE_KANA))
     # NFD separates accents and tone marks from their letters, so "café" is followed by "e".
     decomposed = unicodedata.normalize("NFD", normalized_word).translate(FINAL_TO_INITIAL_LETTER)
-    return [letter for letter in regex.findall(r"[\p{Ll}\p{Lo}]", decomposed) if letter not in SKIPPED_LETTERS]
+    return [
+        letter for letter in regex.findall(r"[\p{Ll}\p{Lo}]", decomposed) if letter not in SKIPPED_LETTERS
+    ]
 
 
 def _apply_initial_sound_rule(syllable: str) -> str:

@@ -12,7 +12,7 @@ def describe_capabilities(engines: Engines) -> Capabilities:
         for language in LANGUAGE_CODES
     }
     features = OptionalFeatures(
-        songs=False,
+        songs=engines.song_maker is not None,
         calls=False,
         email=engines.mailer is not None,
         billing=False,

@@ -4,14 +4,18 @@ from datetime import timedelta
 
 from maju.accounts.tasks import purge_account, purge_expired_email_challenges, requeue_account_purges
 from maju.calls.tasks import remove_expired_call_members
+from maju.companion.tasks import extract_user_memories, queue_missed_extractions
 from maju.conversations.tasks import enqueue_waiting_summaries, summarize_conversation
 from maju.health.tasks import record_scheduler_run
 from maju.jobs.queue import Job, PeriodicJob
 from maju.jobs.tasks import purge_consumed_messages
 from maju.limits.tasks import purge_expired_rate_windows
 from maju.rooms.tasks import end_idle_rooms, release_timed_out_participants
+from maju.songs.tasks import advance_song, poll_pending_songs
 
 JOBS: list[Job] = [
+    advance_song,
+    extract_user_memories,
     summarize_conversation,
     purge_account,
 ]
@@ -22,6 +26,8 @@ PERIODIC_JOBS: dict[PeriodicJob, timedelta] = {
     requeue_account_purges: timedelta(minutes=10),
     end_idle_rooms: timedelta(minutes=1),
     enqueue_waiting_summaries: timedelta(seconds=10),
+    poll_pending_songs: timedelta(seconds=5),
+    queue_missed_extractions: timedelta(minutes=1),
     purge_consumed_messages: timedelta(minutes=10),
     purge_expired_rate_windows: timedelta(minutes=10),
     record_scheduler_run: timedelta(seconds=30),

@@ -13,7 +13,9 @@ MAX_LYRICS_LENGTH = 2_000
 
 class SongCreate(ApiModel):
     id: UUID = Field(default_factory=uuid4, description="Sending an id again returns the same song.")
-    lyrics: Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_LYRICS_LENGTH)]
+    lyrics: Annotated[
+        str, StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_LYRICS_LENGTH)
+    ]
     style: SongStyle
     language: LanguageCode | None = Field(default=None, description="Defaults to the interface language.")
 

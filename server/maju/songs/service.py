@@ -32,7 +32,9 @@ def describe_song(context: AppContext, song: Song) -> SongResponse:
 async def list_songs(context: AppContext, user_id: UUID) -> list[Song]:
     async with context.database() as session:
         return list(
-            await session.scalars(select(Song).where(Song.user_id == user_id).order_by(Song.created_at.desc()))
+            await session.scalars(
+                select(Song).where(Song.user_id == user_id).order_by(Song.created_at.desc())
+            )
         )
 
 

@@ -102,6 +102,16 @@ def upgrade() -> None:
         op.f("ix_glossaries_owner_id_sync_version"), "glossaries", ["owner_id", "sync_version"], unique=False
     )
     op.create_table(
+        "instructions",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_instructions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_instructions")),
+    )
+    op.create_table(
         "memories",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("kind", sa.Text(), nullable=False),
@@ -143,6 +153,26 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("token_hash", name=op.f("pk_refresh_tokens")),
     )
     op.create_index(op.f("ix_refresh_tokens_user_id"), "refresh_tokens", ["user_id"], unique=False)
+    op.create_table(
+        "riddle_games",
+        sa.Column("state", sa.Text(), nullable=False),
+        sa.Column("round_number", sa.Integer(), nullable=False),
+        sa.Column("question", sa.Text(), nullable=False),
+        sa.Column("answers", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("hints", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("shown_hint_count", sa.Integer(), nullable=False),
+        sa.Column("wrong_guesses", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("used_answers", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("language", sa.String(length=3), nullable=False),
+        sa.Column("score", sa.Integer(), nullable=False),
+        sa.Column("best_score", sa.Integer(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_riddle_games_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_riddle_games")),
+    )
     op.create_table(
         "rooms",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -204,6 +234,21 @@ def upgrade() -> None:
     op.create_index(op.f("ix_tombstones_source_id"), "tombstones", ["source_id"], unique=False)
     op.create_index(
         op.f("ix_tombstones_user_id_sync_version"), "tombstones", ["user_id", "sync_version"], unique=False
+    )
+    op.create_table(
+        "word_chain_games",
+        sa.Column("state", sa.Text(), nullable=False),
+        sa.Column("words", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("hint", sa.Text(), nullable=True),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("language", sa.String(length=3), nullable=False),
+        sa.Column("score", sa.Integer(), nullable=False),
+        sa.Column("best_score", sa.Integer(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_word_chain_games_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_word_chain_games")),
     )
     op.create_table(
         "call_members",
@@ -274,6 +319,28 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_shared_files_uploader_id"), "shared_files", ["uploader_id"], unique=False)
     op.create_table(
+        "songs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("lyrics", sa.Text(), nullable=False),
+        sa.Column("style", sa.Text(), nullable=False),
+        sa.Column("language", sa.String(length=3), nullable=False),
+        sa.Column("state", sa.Text(), nullable=False),
+        sa.Column("audio_file_id", sa.Uuid(), nullable=True),
+        sa.Column("engine_task_id", sa.Text(), nullable=True),
+        sa.Column("deadline", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("lease_expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["audio_file_id"], ["stored_files.id"], name=op.f("fk_songs_audio_file_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_songs_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_songs")),
+    )
+    op.create_index(op.f("ix_songs_audio_file_id"), "songs", ["audio_file_id"], unique=False)
+    op.create_index("ix_songs_pending", "songs", ["id"], unique=False, postgresql_where="state = 'pending'")
+    op.create_index(op.f("ix_songs_user_id"), "songs", ["user_id"], unique=False)
+    op.create_table(
         "terms",
         sa.Column("owner_id", sa.Uuid(), nullable=False),
         sa.Column("glossary_id", sa.Uuid(), nullable=False),
@@ -335,6 +402,69 @@ def upgrade() -> None:
     op.create_index(op.f("ix_utterances_room_id"), "utterances", ["room_id"], unique=False)
     op.create_index(op.f("ix_utterances_speaker_id"), "utterances", ["speaker_id"], unique=False)
     op.create_table(
+        "companion_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("role", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("language", sa.String(length=3), nullable=False),
+        sa.Column("local_date", sa.Date(), nullable=True),
+        sa.Column("reply_to_id", sa.Uuid(), nullable=True),
+        sa.Column("image_file_id", sa.Uuid(), nullable=True),
+        sa.Column("audio_file_id", sa.Uuid(), nullable=True),
+        sa.Column("song_id", sa.Uuid(), nullable=True),
+        sa.Column("needs_extraction", sa.Boolean(), nullable=False),
+        sa.Column("extraction_failure_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["audio_file_id"],
+            ["stored_files.id"],
+            name=op.f("fk_companion_messages_audio_file_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["image_file_id"],
+            ["stored_files.id"],
+            name=op.f("fk_companion_messages_image_file_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["reply_to_id"],
+            ["companion_messages.id"],
+            name=op.f("fk_companion_messages_reply_to_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["song_id"], ["songs.id"], name=op.f("fk_companion_messages_song_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_companion_messages_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_companion_messages")),
+        sa.UniqueConstraint("reply_to_id", name=op.f("uq_companion_messages_reply_to_id")),
+        sa.UniqueConstraint("song_id", name=op.f("uq_companion_messages_song_id")),
+    )
+    op.create_index(
+        op.f("ix_companion_messages_audio_file_id"), "companion_messages", ["audio_file_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_companion_messages_image_file_id"), "companion_messages", ["image_file_id"], unique=False
+    )
+    op.create_index(
+        "ix_companion_messages_unextracted",
+        "companion_messages",
+        ["user_id"],
+        unique=False,
+        postgresql_where="needs_extraction",
+    )
+    op.create_index(
+        op.f("ix_companion_messages_user_id_sequence"),
+        "companion_messages",
+        ["user_id", "sequence"],
+        unique=False,
+    )
+    op.create_table(
         "room_events",
         sa.Column("room_id", sa.Uuid(), nullable=False),
         sa.Column("sequence", sa.Integer(), nullable=False),
@@ -354,22 +484,46 @@ def upgrade() -> None:
         sa.UniqueConstraint("utterance_id", name=op.f("uq_room_events_utterance_id")),
     )
     op.create_index(op.f("ix_room_events_user_id"), "room_events", ["user_id"], unique=False)
+    op.create_table(
+        "memory_mentions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("memory_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["memory_id"], ["memories.id"], name=op.f("fk_memory_mentions_memory_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["message_id"],
+            ["companion_messages.id"],
+            name=op.f("fk_memory_mentions_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_memory_mentions")),
+    )
+    op.create_index(op.f("ix_memory_mentions_memory_id"), "memory_mentions", ["memory_id"], unique=False)
+    op.create_index(op.f("ix_memory_mentions_message_id"), "memory_mentions", ["message_id"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_table("memory_mentions")
     op.drop_table("room_events")
+    op.drop_table("companion_messages")
     op.drop_table("utterances")
     op.drop_table("terms")
+    op.drop_table("songs")
     op.drop_table("shared_files")
     op.drop_table("participants")
     op.drop_table("call_members")
+    op.drop_table("word_chain_games")
     op.drop_table("tombstones")
     op.drop_table("sync_counters")
     op.drop_table("stored_files")
     op.drop_table("rooms")
+    op.drop_table("riddle_games")
     op.drop_table("refresh_tokens")
     op.drop_table("push_receipts")
     op.drop_table("memories")
+    op.drop_table("instructions")
     op.drop_table("glossaries")
     op.drop_table("email_challenges")
     op.drop_table("conversations")

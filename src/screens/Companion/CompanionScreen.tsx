@@ -35,7 +35,9 @@ export function CompanionScreen({ navigation, route }: TabScreenProps<'Companion
       variant="compact"
       leading={<Orb />}
       title={t('tabs.companion')}
-      subtitle={memoryCount > 0 ? t('companion.memoryCount', { count: memoryCount }) : t('companion.noMemories')}
+      subtitle={
+        memoryCount > 0 ? t('companion.memoryCount', { count: memoryCount }) : t('companion.noMemories')
+      }
       actions={
         <IconButton
           icon="options-outline"

@@ -43,7 +43,8 @@ export function InstructionsScreen({ navigation }: RootScreenProps<'Instructions
   }
 
   function appendExample(example: string) {
-    if (!text.includes(example)) setEditedText(`${text}\n${example}`.trim().slice(0, MAX_INSTRUCTIONS_LENGTH));
+    if (!text.includes(example))
+      setEditedText(`${text}\n${example}`.trim().slice(0, MAX_INSTRUCTIONS_LENGTH));
   }
 
   function discardChanges() {

@@ -34,15 +34,23 @@ export function toImageUri(base64Jpeg: string): string {
 }
 
 /** Lays the chat out from top to bottom. A memory follows the exchange in which it was stated. */
-export function buildChatRows({ messages, outgoingMessages, activeMessageId, memories }: ChatContent): ChatRow[] {
+export function buildChatRows({
+  messages,
+  outgoingMessages,
+  activeMessageId,
+  memories,
+}: ChatContent): ChatRow[] {
   const answeredIds = new Set(messages.map(({ replyToId }) => replyToId));
   const storedIds = new Set(messages.map(({ id }) => id));
-  const statedMemories = memories.filter(({ sourceMessageId }) => sourceMessageId && storedIds.has(sourceMessageId));
+  const statedMemories = memories.filter(
+    ({ sourceMessageId }) => sourceMessageId && storedIds.has(sourceMessageId),
+  );
   const rows: ChatRow[] = [];
   let previousDate: string | null = null;
 
   function addDay(date: string) {
-    if (previousDate === null || !isSameDay(previousDate, date)) rows.push({ type: 'day', id: `day-${date}`, date });
+    if (previousDate === null || !isSameDay(previousDate, date))
+      rows.push({ type: 'day', id: `day-${date}`, date });
     previousDate = date;
   }
 
@@ -64,7 +72,9 @@ export function buildChatRows({ messages, outgoingMessages, activeMessageId, mem
     if (message.role === 'user') {
       addOwnMessage(message, message.imageUrl && getApiUrl(message.imageUrl));
     } else {
-      rows.push(songId ? { type: 'song', id, text, language, songId } : { type: 'reply', id, text, language });
+      rows.push(
+        songId ? { type: 'song', id, text, language, songId } : { type: 'reply', id, text, language },
+      );
       addMemories(message.replyToId);
     }
   }

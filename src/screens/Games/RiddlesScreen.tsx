@@ -62,7 +62,13 @@ export function RiddlesScreen({ navigation }: RootScreenProps<'Riddles'>) {
       return <Button label={t('games.playAgain')} icon="refresh" onPress={() => setIsIntroRequested(true)} />;
     }
     if (currentGame.state !== 'asking') {
-      return <Button label={t('games.riddles.next')} isLoading={isSubmitting} onPress={() => submit(startNextRiddle)} />;
+      return (
+        <Button
+          label={t('games.riddles.next')}
+          isLoading={isSubmitting}
+          onPress={() => submit(startNextRiddle)}
+        />
+      );
     }
     return (
       <GameControls
@@ -110,7 +116,13 @@ export function RiddlesScreen({ navigation }: RootScreenProps<'Riddles'>) {
             </AppText>
             <ChipRow isWrapping>
               {game.wrongGuesses.slice(-SHOWN_GUESS_COUNT).map((guess, index) => (
-                <Chip key={index} label={guess} language={game.language} icon="close" iconColor={colors.danger} />
+                <Chip
+                  key={index}
+                  label={guess}
+                  language={game.language}
+                  icon="close"
+                  iconColor={colors.danger}
+                />
               ))}
             </ChipRow>
           </>

@@ -1,7 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getWordChain, giveUpWordChain, playChainWord, showWordChainHint, startWordChain } from '../../api/generated';
+import {
+  getWordChain,
+  giveUpWordChain,
+  playChainWord,
+  showWordChainHint,
+  startWordChain,
+} from '../../api/generated';
 import { AppText } from '../../components/AppText';
 import { Bubble } from '../../components/Bubble';
 import { Button } from '../../components/Button';
@@ -103,7 +109,10 @@ export function WordChainScreen({ navigation }: RootScreenProps<'WordChain'>) {
         {isPlaying ? (
           <NextWordCard game={game} />
         ) : (
-          <GameResult title={t(game.state === 'won' ? 'games.wordChain.won' : 'games.wordChain.gaveUp')} score={game.score} />
+          <GameResult
+            title={t(game.state === 'won' ? 'games.wordChain.won' : 'games.wordChain.gaveUp')}
+            score={game.score}
+          />
         )}
       </GameLog>
     </Screen>

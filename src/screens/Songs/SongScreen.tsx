@@ -94,12 +94,20 @@ export function SongScreen({ navigation, route }: RootScreenProps<'Song'>) {
           onPress={() => runAction(() => shareSong(song.id))}
         />
       )}
-      <IconButton icon="trash-outline" accessibilityLabel={t('common.delete')} onPress={() => setIsConfirmingDeletion(true)} />
+      <IconButton
+        icon="trash-outline"
+        accessibilityLabel={t('common.delete')}
+        onPress={() => setIsConfirmingDeletion(true)}
+      />
     </>
   );
 
   return (
-    <Screen header={<ScreenHeader onBack={navigation.goBack} actions={actions} />} gradient={gradients.listening} isScrollable>
+    <Screen
+      header={<ScreenHeader onBack={navigation.goBack} actions={actions} />}
+      gradient={gradients.listening}
+      isScrollable
+    >
       <SongCover songStyle={song.style} size={220} />
       <View style={styles.titles}>
         <AppText variant="title" language={song.language} align="center" accessibilityRole="header">

@@ -55,7 +55,14 @@ export function SongsScreen({ navigation }: RootScreenProps<'Songs'>) {
   return (
     <Screen
       header={<ScreenHeader title={t('songs.title')} onBack={navigation.goBack} />}
-      footer={<Button label={t('songs.create')} icon="musical-notes" isLoading={isSubmitting} onPress={submitSong} />}
+      footer={
+        <Button
+          label={t('songs.create')}
+          icon="musical-notes"
+          isLoading={isSubmitting}
+          onPress={submitSong}
+        />
+      }
       isScrollable
     >
       <TextField

@@ -30,7 +30,10 @@ export async function streamReply(
   throw new ApiError('network');
 }
 
-async function* readEvents(response: StreamResponse, controller: AbortController): AsyncGenerator<ReplyEvent> {
+async function* readEvents(
+  response: StreamResponse,
+  controller: AbortController,
+): AsyncGenerator<ReplyEvent> {
   const reader = response.body?.getReader();
   const decoder = new TextDecoder();
   let incompleteEvent = '';

@@ -19,10 +19,12 @@ export const sharing: Sharing = {
     return 'shared';
   },
 
-  async shareTextFile({ name, mimeType, text }) {
+  shareTextFile: ({ text, ...file }) => sharing.shareFile({ ...file, content: text }),
+
+  async shareFile({ name, mimeType, content }) {
     const file = new File(Paths.cache, name.replace(/[\\/:*?"<>|#%]/g, '_'));
     file.create({ overwrite: true });
-    file.write(text);
+    file.write(content);
     await shareAsync(file.uri, { mimeType });
   },
 };

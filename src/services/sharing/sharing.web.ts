@@ -20,9 +20,11 @@ export const sharing: Sharing = {
     return 'shared';
   },
 
-  async shareTextFile({ name, mimeType, text }) {
+  shareTextFile: ({ text, ...file }) => sharing.shareFile({ ...file, content: text }),
+
+  async shareFile({ name, mimeType, content }) {
     const link = document.createElement('a');
-    link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+    link.href = URL.createObjectURL(new Blob([content], { type: mimeType }));
     link.download = name;
     link.click();
     setTimeout(() => URL.revokeObjectURL(link.href), REVOKE_DELAY_MS);

@@ -53,7 +53,12 @@ export function ChatComposer() {
             cachePolicy="memory"
             style={styles.preview}
           />
-          <IconButton icon="close" size={28} accessibilityLabel={t('common.remove')} onPress={() => setDraftImage(null)} />
+          <IconButton
+            icon="close"
+            size={28}
+            accessibilityLabel={t('common.remove')}
+            onPress={() => setDraftImage(null)}
+          />
         </View>
       )}
       <Composer
@@ -63,7 +68,13 @@ export function ChatComposer() {
         canSend={!isReplying && (text.trim() !== '' || image !== null)}
         placeholder={t('companion.placeholder')}
         maxLength={MAX_MESSAGE_LENGTH}
-        leading={<IconButton icon="camera-outline" accessibilityLabel={t('companion.photo.add')} onPress={showSources} />}
+        leading={
+          <IconButton
+            icon="camera-outline"
+            accessibilityLabel={t('companion.photo.add')}
+            onPress={showSources}
+          />
+        }
       />
       <ActionSheet
         isVisible={overlay === 'sources'}

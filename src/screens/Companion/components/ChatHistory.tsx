@@ -69,7 +69,11 @@ export function ChatHistory() {
       onStartReached={loadOlderMessages}
       ListHeaderComponent={
         hasOlder ? (
-          <ActivityIndicator accessibilityLabel={t('common.loading')} color={colors.primary} style={styles.row} />
+          <ActivityIndicator
+            accessibilityLabel={t('common.loading')}
+            color={colors.primary}
+            style={styles.row}
+          />
         ) : null
       }
       keyboardDismissMode="interactive"

@@ -37,7 +37,9 @@ export function StreamingReply() {
   const { t } = useTranslation();
   const text = useChatStore((state) => state.replyText);
   return (
-    <Bubble>{text === '' ? <TypingDots accessibilityLabel={t('companion.typing')} /> : <AppText>{text}</AppText>}</Bubble>
+    <Bubble>
+      {text === '' ? <TypingDots accessibilityLabel={t('companion.typing')} /> : <AppText>{text}</AppText>}
+    </Bubble>
   );
 }
 

@@ -21,7 +21,8 @@ export function ChainArtwork({ language }: { language: LanguageCode }) {
       {words.map((word, wordIndex) => (
         <View key={word} style={[styles.word, { marginStart: wordIndex * 2 * (TILE_SIZE + spacing.xs) }]}>
           {[...word].map((letter, index) => {
-            const isLink = (index === 0 && wordIndex > 0) || (index === word.length - 1 && wordIndex < words.length - 1);
+            const isLink =
+              (index === 0 && wordIndex > 0) || (index === word.length - 1 && wordIndex < words.length - 1);
             return (
               <View key={index} style={[styles.tile, isLink && styles.linkTile]}>
                 <AppText

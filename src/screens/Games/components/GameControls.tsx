@@ -19,7 +19,15 @@ interface GameControlsProps {
   onGiveUp: () => void;
 }
 
-export function GameControls({ placeholder, language, isBusy, hasHint, onSubmit, onHint, onGiveUp }: GameControlsProps) {
+export function GameControls({
+  placeholder,
+  language,
+  isBusy,
+  hasHint,
+  onSubmit,
+  onHint,
+  onGiveUp,
+}: GameControlsProps) {
   const { t } = useTranslation();
   const [text, setText] = useState('');
 
@@ -30,7 +38,13 @@ export function GameControls({ placeholder, language, isBusy, hasHint, onSubmit,
   return (
     <>
       <ChipRow>
-        <Chip label={t('games.hint')} icon="bulb" iconColor={colors.amber} isDisabled={isBusy || !hasHint} onPress={onHint} />
+        <Chip
+          label={t('games.hint')}
+          icon="bulb"
+          iconColor={colors.amber}
+          isDisabled={isBusy || !hasHint}
+          onPress={onHint}
+        />
         <Chip label={t('games.giveUp')} icon="flag" isDisabled={isBusy} onPress={onGiveUp} />
       </ChipRow>
       <Composer

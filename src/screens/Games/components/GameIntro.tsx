@@ -22,14 +22,29 @@ interface GameIntroProps {
   onStart: (language: LanguageCode) => void;
 }
 
-export function GameIntro({ header, previousLanguage, renderArtwork, getRule, scoring, isStarting, onStart }: GameIntroProps) {
+export function GameIntro({
+  header,
+  previousLanguage,
+  renderArtwork,
+  getRule,
+  scoring,
+  isStarting,
+  onStart,
+}: GameIntroProps) {
   const { t } = useTranslation();
   const [language, setLanguage] = useState(previousLanguage ?? getLanguage());
 
   return (
     <Screen
       header={header}
-      footer={<Button label={t('games.start')} icon="play" isLoading={isStarting} onPress={() => onStart(language)} />}
+      footer={
+        <Button
+          label={t('games.start')}
+          icon="play"
+          isLoading={isStarting}
+          onPress={() => onStart(language)}
+        />
+      }
       isScrollable
     >
       <Card gradient={gradients.hero} style={styles.card}>

@@ -24,7 +24,15 @@ export function SongCover({ songStyle, size }: { songStyle: SongStyle; size: num
         <Circle cx="50" cy="50" r="38" fill={colors.backgroundDeep} />
         <Path d={SHEEN_PATH} fill={colors.fill} />
         {GROOVE_RADII.map((radius) => (
-          <Circle key={radius} cx="50" cy="50" r={radius} fill="none" stroke={colors.fillStrong} strokeWidth="0.4" />
+          <Circle
+            key={radius}
+            cx="50"
+            cy="50"
+            r={radius}
+            fill="none"
+            stroke={colors.fillStrong}
+            strokeWidth="0.4"
+          />
         ))}
         <Circle cx="50" cy="50" r="13" fill={color} />
         <Circle cx="50" cy="50" r="2" fill={colors.backgroundDeep} />

@@ -39,7 +39,13 @@ export function SongPlayer({ audioUrl, onReload }: SongPlayerProps) {
   }
 
   if (error) {
-    return <Banner tone="error" message={t('errors.unknown')} action={{ label: t('common.retry'), onPress: onReload }} />;
+    return (
+      <Banner
+        tone="error"
+        message={t('errors.unknown')}
+        action={{ label: t('common.retry'), onPress: onReload }}
+      />
+    );
   }
 
   // Playback controls run left to right in every language.
@@ -47,7 +53,11 @@ export function SongPlayer({ audioUrl, onReload }: SongPlayerProps) {
     <DirectionView language="en" style={styles.player}>
       <SeekBar positionSeconds={currentTime} durationSeconds={durationSeconds} onSeek={seekTo} />
       <View style={styles.buttons}>
-        <IconButton icon="play-back" accessibilityLabel={t('songs.seekBack')} onPress={() => seekTo(currentTime - SEEK_STEP_SECONDS)} />
+        <IconButton
+          icon="play-back"
+          accessibilityLabel={t('songs.seekBack')}
+          onPress={() => seekTo(currentTime - SEEK_STEP_SECONDS)}
+        />
         <IconButton
           icon={playing ? 'pause' : 'play'}
           variant="primary"
@@ -55,7 +65,11 @@ export function SongPlayer({ audioUrl, onReload }: SongPlayerProps) {
           accessibilityLabel={t(playing ? 'common.pause' : 'common.play')}
           onPress={togglePlayback}
         />
-        <IconButton icon="play-forward" accessibilityLabel={t('songs.seekForward')} onPress={() => seekTo(currentTime + SEEK_STEP_SECONDS)} />
+        <IconButton
+          icon="play-forward"
+          accessibilityLabel={t('songs.seekForward')}
+          onPress={() => seekTo(currentTime + SEEK_STEP_SECONDS)}
+        />
       </View>
     </DirectionView>
   );
