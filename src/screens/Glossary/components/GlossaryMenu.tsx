@@ -7,8 +7,8 @@ import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { IconButton } from '../../../components/IconButton';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import { showToast } from '../../../services/feedback/toasts';
-import { shareTextFile } from '../../../services/files/shareTextFile';
 import { formatTermsCsv } from '../../../services/glossaries/termsCsv';
+import { sharing } from '../../../services/sharing/sharing';
 import type { Glossary, Term } from '../../../services/sync/records';
 import { deleteGlossary, updateGlossary } from '../../../stores/glossaryStore';
 import { GlossaryNameSheet } from './GlossaryNameSheet';
@@ -18,16 +18,17 @@ interface GlossaryMenuProps {
   terms: readonly Term[];
 }
 
-const UNSAFE_FILE_NAME_CHARACTERS = /[\\/:*?"<>|#%]/g;
 /** File systems allow 255 bytes, and a character takes up to 4. */
 const MAX_FILE_NAME_LENGTH = 60;
 
 async function exportTerms(glossaryName: string, terms: readonly Term[]): Promise<void> {
-  const baseName = [...glossaryName.replace(UNSAFE_FILE_NAME_CHARACTERS, '_')]
-    .slice(0, MAX_FILE_NAME_LENGTH)
-    .join('');
+  const baseName = [...glossaryName].slice(0, MAX_FILE_NAME_LENGTH).join('');
   try {
-    await shareTextFile({ name: `${baseName}.csv`, mimeType: 'text/csv', text: await formatTermsCsv(terms) });
+    await sharing.shareTextFile({
+      name: `${baseName}.csv`,
+      mimeType: 'text/csv',
+      text: await formatTermsCsv(terms),
+    });
   } catch (error) {
     showToast({ tone: 'error', message: getErrorMessage(error) });
   }
