@@ -22,6 +22,19 @@ const WordChainScreen = lazyScreen(() => import('../screens/Games/WordChainScree
 const RiddlesScreen = lazyScreen(() => import('../screens/Games/RiddlesScreen'), 'RiddlesScreen');
 const SongsScreen = lazyScreen(() => import('../screens/Songs/SongsScreen'), 'SongsScreen');
 const SongScreen = lazyScreen(() => import('../screens/Songs/SongScreen'), 'SongScreen');
+const GlossariesScreen = lazyScreen(
+  () => import('../screens/Glossary/GlossariesScreen'),
+  'GlossariesScreen',
+  { isPrefetched: true },
+);
+const GlossaryScreen = lazyScreen(() => import('../screens/Glossary/GlossaryScreen'), 'GlossaryScreen', {
+  isPrefetched: true,
+});
+const ImportTermsScreen = lazyScreen(
+  () => import('../screens/Glossary/ImportTermsScreen'),
+  'ImportTermsScreen',
+  { isPrefetched: true },
+);
 const DialectsScreen = lazyScreen(() => import('../screens/Dialects/DialectsScreen'), 'DialectsScreen');
 const DialectScreen = lazyScreen(() => import('../screens/Dialects/DialectScreen'), 'DialectScreen');
 const NoteScreen = lazyScreen(() => import('../screens/Notes/NoteScreen'), 'NoteScreen', {
@@ -44,6 +57,9 @@ export function RootNavigator() {
       <Stack.Screen name="Riddles" component={RiddlesScreen} />
       <Stack.Screen name="Songs" component={SongsScreen} />
       <Stack.Screen name="Song" component={SongScreen} />
+      <Stack.Screen name="Glossaries" component={GlossariesScreen} />
+      <Stack.Screen name="Glossary" component={GlossaryScreen} />
+      <Stack.Screen name="ImportTerms" component={ImportTermsScreen} />
       <Stack.Screen name="Dialects" component={DialectsScreen} />
       <Stack.Screen name="Dialect" component={DialectScreen} />
       <Stack.Screen name="Note" component={NoteScreen} getId={({ params }) => params.conversationId} />

@@ -20,6 +20,9 @@ export type RootStackParamList = {
   Riddles: undefined;
   Songs: undefined;
   Song: { songId: string };
+  Glossaries: undefined;
+  Glossary: { glossaryId: string };
+  ImportTerms: { glossaryId: string };
   Dialects: undefined;
   Dialect: { dialect: string };
 };

@@ -9,6 +9,7 @@ import { colors } from '../../constants/theme';
 import type { TabScreenProps } from '../../navigation/types';
 import { discardDraft, getDraftLanguages } from '../../stores/interpreterDraftStore';
 import { selectLanguagePair } from '../../stores/interpreterPreferencesStore';
+import { TerminologyRow } from '../Glossary/components/TerminologyRow';
 import { ListenLiveRow } from '../Simultaneous/components/ListenLiveRow';
 import { DraftCard } from './components/DraftCard';
 import { LanguagePairCard } from './components/LanguagePairCard';
@@ -45,6 +46,7 @@ export function InterpretScreen({ navigation }: TabScreenProps<'Interpret'>) {
         />
       )}
       <ListenLiveRow />
+      <TerminologyRow />
       <ListRow
         icon="chatbubble-ellipses"
         iconColor={colors.pink}

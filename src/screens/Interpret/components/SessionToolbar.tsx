@@ -3,8 +3,13 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { Chip } from '../../../components/Chip';
 import { IconButton } from '../../../components/IconButton';
-import { toggleRotation, useInterpreterPreferencesStore } from '../../../stores/interpreterPreferencesStore';
+import {
+  toggleRotation,
+  useInterpreterPreferencesStore,
+  useLanguagePair,
+} from '../../../stores/interpreterPreferencesStore';
 import { toggleEarphoneMode, toggleHandsFree, useInterpreterStore } from '../../../stores/interpreterStore';
+import { GlossaryButton } from '../../Glossary/components/GlossaryButton';
 import { styles } from '../styles/FaceToFaceScreen.styles';
 
 /** Below this width, at the default text size, the hands-free switch has no room for its label. */
@@ -22,6 +27,7 @@ export function SessionToolbar({ canSave, onSave, onClose }: SessionToolbarProps
   const isHandsFree = useInterpreterStore((state) => state.isHandsFree);
   const isEarphoneMode = useInterpreterStore((state) => state.isEarphoneMode);
   const isRotated = useInterpreterPreferencesStore((state) => state.isFacingHalfRotated);
+  const { own, facing } = useLanguagePair();
   const handsFreeLabel = t('interpreter.controls.handsFree');
 
   return (
@@ -51,6 +57,7 @@ export function SessionToolbar({ canSave, onSave, onClose }: SessionToolbarProps
             isSelected={isEarphoneMode}
             onPress={toggleEarphoneMode}
           />
+          <GlossaryButton languages={{ sourceLang: own, targetLang: facing }} />
           <IconButton
             icon="people-outline"
             accessibilityLabel={t('interpreter.controls.sideBySide')}
