@@ -1,4 +1,4 @@
-import { SAMPLE_RATE, toSampleCount } from '../../src/services/audio/pcm';
+import { FRAME_SAMPLE_COUNT, SAMPLE_RATE, toInt16Samples, toSampleCount } from '../../src/services/audio/pcm';
 import type { Clip } from '../../src/services/audio/types';
 
 const TONE_FREQUENCY_HZ = 500;
@@ -21,4 +21,11 @@ export function createSilence(durationMs: number): Float32Array {
 /** Returns a clip that `fakeDevice.playedSounds` lists with `content`. */
 export function createClip(content: string): Clip {
   return { kind: 'audio', bytes: new Uint8Array(Buffer.from(content)), mimeType: 'audio/wav' };
+}
+
+export function splitIntoFrames(signal: Float32Array): Int16Array[] {
+  const samples = toInt16Samples(signal);
+  return Array.from({ length: Math.floor(samples.length / FRAME_SAMPLE_COUNT) }, (_, index) =>
+    samples.subarray(index * FRAME_SAMPLE_COUNT, (index + 1) * FRAME_SAMPLE_COUNT),
+  );
 }

@@ -39,20 +39,26 @@ export function toPcmBytes(samples: Int16Array): ArrayBuffer {
   return samples.slice().buffer;
 }
 
+// These three functions run for every sample, and indexed loops are the fastest form under Hermes.
 export function toInt16Samples(samples: Float32Array): Int16Array {
-  return Int16Array.from(samples, (sample) =>
-    Math.max(-FULL_SCALE, Math.min(FULL_SCALE - 1, Math.round(sample * FULL_SCALE))),
-  );
+  const converted = new Int16Array(samples.length);
+  for (let index = 0; index < samples.length; index += 1) {
+    const scaled = samples[index] * FULL_SCALE;
+    converted[index] = scaled >= FULL_SCALE ? FULL_SCALE - 1 : scaled < -FULL_SCALE ? -FULL_SCALE : scaled;
+  }
+  return converted;
 }
 
 export function toFloatSamples(samples: Int16Array): Float32Array {
-  return Float32Array.from(samples, (sample) => sample / FULL_SCALE);
+  const converted = new Float32Array(samples.length);
+  for (let index = 0; index < samples.length; index += 1) converted[index] = samples[index] / FULL_SCALE;
+  return converted;
 }
 
 /** Returns the RMS level in dBFS. */
 export function measureLevelDb(samples: Int16Array): number {
   let energy = 0;
-  for (const sample of samples) energy += sample * sample;
+  for (let index = 0; index < samples.length; index += 1) energy += samples[index] * samples[index];
   if (energy === 0) return SILENCE_DB;
   return 10 * Math.log10(energy / samples.length / FULL_SCALE ** 2);
 }
