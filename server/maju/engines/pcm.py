@@ -15,9 +15,12 @@ _FRAME_BYTES = _FRAME_LENGTH * SAMPLE_WIDTH_BYTES
 # About -61 dBFS, well below a quiet speaker at arm's length.
 _SILENCE_RMS = 30
 _MIN_SPEECH_FRAME_COUNT = 3
-_MIN_SPEECH_TO_BACKGROUND_RATIO = 1.5
+_MIN_SPEECH_TO_BACKGROUND_RATIO = 2
 _MIN_PERIODICITY = 0.4
-_PITCH_LAGS = slice(SAMPLE_RATE_HZ // 400, SAMPLE_RATE_HZ // 70)
+_MIN_PITCH_LAG = SAMPLE_RATE_HZ // 400
+_MAX_PITCH_LAG = SAMPLE_RATE_HZ // 70
+# The spectrum below 70 Hz.
+_RUMBLE_BIN_COUNT = 5
 _PAUSE_FRAME_COUNT = 8
 
 
@@ -58,17 +61,25 @@ def is_silent(pcm: bytes) -> bool:
 
 
 def has_voiced_sound(pcm: bytes) -> bool:
-    """Tell whether pitched frames rise above the background, unlike steady machinery or impacts."""
+    """Tell whether consecutive pitched frames rise above the background, as most noise does not."""
     if is_silent(pcm):
         return False
     frames = _split_frames(pcm)
     levels = _compute_levels(frames)
     threshold = max(float(np.percentile(levels, 20)) * _MIN_SPEECH_TO_BACKGROUND_RATIO, _SILENCE_RMS)
-    loud_frames = frames[levels > threshold]
-    spectra = np.fft.rfft(loud_frames - loud_frames.mean(axis=1, keepdims=True), n=2 * _FRAME_LENGTH)
-    autocorrelations = np.fft.irfft(np.abs(spectra) ** 2)
-    periodicities = autocorrelations[:, _PITCH_LAGS].max(axis=1) / autocorrelations[:, 0]
-    return int(np.count_nonzero(periodicities > _MIN_PERIODICITY)) >= _MIN_SPEECH_FRAME_COUNT
+    is_voiced = (levels > threshold) & (_compute_periodicities(frames) > _MIN_PERIODICITY)
+    return bool(np.any(is_voiced[1:] & is_voiced[:-1]))
+
+
+def _compute_periodicities(frames: NDArray[np.float32]) -> NDArray[np.float32]:
+    """Return each frame's highest normalized autocorrelation at the period of a human pitch."""
+    powers = np.abs(np.fft.rfft(frames - frames.mean(axis=1, keepdims=True), n=2 * _FRAME_LENGTH)) ** 2
+    powers[:, :_RUMBLE_BIN_COUNT] = 0
+    autocorrelations = np.fft.irfft(powers)[:, :_MAX_PITCH_LAG]
+    # Before its first zero crossing, the autocorrelation is high for any low-frequency noise.
+    peaks = np.where(np.minimum.accumulate(autocorrelations, axis=1) < 0, autocorrelations, 0)
+    periodicities: NDArray[np.float32] = peaks[:, _MIN_PITCH_LAG:].max(axis=1) / (autocorrelations[:, 0] + 1)
+    return periodicities
 
 
 def split_at_pauses(pcm: bytes, max_duration_seconds: float) -> list[bytes]:
