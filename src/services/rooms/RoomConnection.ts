@@ -6,6 +6,9 @@ export const CONNECT_TIMEOUT_MS = 10_000;
 export const INITIAL_RETRY_DELAY_MS = 500;
 export const MAX_RETRY_DELAY_MS = 15_000;
 
+/** Kicked; not found; ended, left or full. Reconnecting cannot change these. */
+const FINAL_CLOSE_CODES = [4403, 4404, 4409];
+
 export type RoomSocket = Pick<WebSocket, 'onmessage' | 'onclose' | 'send' | 'close'>;
 
 /** `connected` starts once the backlog has arrived; `closed` is final. */
@@ -16,6 +19,8 @@ interface RoomConnectionOptions {
   openSocket: (lastUtteranceId: string | null) => Promise<RoomSocket>;
   onMessage: (message: RoomServerMessage) => void;
   onStatusChange: (status: ConnectionStatus) => void;
+  /** The server closed the socket for good, with `errorCode` as the reason. */
+  onRefusal: (errorCode: string) => void;
 }
 
 /** Keeps one room socket open: detects a dead connection, reconnects with backoff and resumes. */
@@ -48,7 +53,7 @@ export class RoomConnection {
     } else if (socket) {
       this.socket = socket;
       socket.onmessage = (event) => this.handleMessage(JSON.parse(event.data) as RoomServerMessage);
-      socket.onclose = () => this.scheduleRetry();
+      socket.onclose = (event) => this.handleClose(event);
     } else {
       this.scheduleRetry();
     }
@@ -84,11 +89,17 @@ export class RoomConnection {
         this.failureCount = 0;
         this.setStatus('connected');
         break;
-      case 'closed':
-        this.close();
-        break;
     }
     this.options.onMessage(message);
+  }
+
+  private handleClose({ code, reason }: CloseEvent): void {
+    if (FINAL_CLOSE_CODES.includes(code)) {
+      this.close();
+      this.options.onRefusal(reason);
+    } else {
+      this.scheduleRetry();
+    }
   }
 
   private scheduleRetry(): void {

@@ -1,0 +1,3 @@
+import type { GetWebAppUrl } from './types';
+
+export const getWebAppUrl: GetWebAppUrl = () => window.location.origin;
