@@ -101,7 +101,7 @@ function handleCaption(session: RoomSession, caption: Caption): void {
 async function startLecture(session: RoomSession, options: CaptureOptions): Promise<StopCapture> {
   const pipeline = (lecturePipeline ??= new CaptionPipeline({
     async transcribe(samples, language) {
-      const { text } = await transcribeSamples(samples, [language], session.roomId);
+      const { text } = await transcribeSamples(samples, { languages: [language], roomId: session.roomId });
       return session.echoFilter.isEcho(text) ? '' : text;
     },
     // The pipeline would translate a sentence each time it grows; the outbox does it once, when complete.

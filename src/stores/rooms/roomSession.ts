@@ -29,6 +29,7 @@ export interface RoomSession {
   connection: RoomConnection;
   outbox: UtteranceOutbox;
   echoFilter: EchoFilter;
+  start(): Promise<void>;
   close(): void;
 }
 
@@ -58,7 +59,6 @@ async function translateForListeners(text: string, source: LanguageCode): Promis
 }
 
 function handleMessage({ outbox, echoFilter }: RoomSession, message: RoomServerMessage): void {
-  useRoomStore.setState((state) => reduceRoomMessage(state, message));
   const { room } = useRoomStore.getState();
   if (message.type === 'backlog') {
     outbox.remove(message.utterances.map(({ id }) => id));
@@ -68,6 +68,7 @@ function handleMessage({ outbox, echoFilter }: RoomSession, message: RoomServerM
   } else if (message.type === 'rejected') {
     outbox.reject(message.utteranceId, message.code);
   }
+  useRoomStore.setState((state) => reduceRoomMessage(state, message));
   messages.emit(message);
 }
 
@@ -89,20 +90,14 @@ function watchInterruptions(connection: RoomConnection): () => void {
   };
 }
 
-/** Connects to a room that the user has joined, in place of the open one. */
-export async function openRoom(roomId: string): Promise<void> {
-  closeRoom();
-  const userId = getCurrentUserId();
-  if (userId === null) {
-    return;
-  }
+function createSession(roomId: string, userId: string): RoomSession {
   const storedOutbox = createStoredValue(`roomOutbox.${roomId}`, OUTBOX_FORMAT);
 
-  function savePendingUtterances(owner: string, pendingUtterances: PendingUtterance[]): void {
+  function savePendingUtterances(pendingUtterances: PendingUtterance[]): void {
     useRoomStore.setState({ pendingUtterances });
     // Recordings stay in memory; an utterance is saved once it has text.
     const texts = pendingUtterances.filter(({ text }) => text !== null);
-    const write = texts.length > 0 ? storedOutbox.write(owner, texts) : storedOutbox.remove(owner);
+    const write = texts.length > 0 ? storedOutbox.write(userId, texts) : storedOutbox.remove(userId);
     // Device storage reports a failed write to the user.
     write.catch(() => undefined);
   }
@@ -118,12 +113,12 @@ export async function openRoom(roomId: string): Promise<void> {
     onRefusal: (refusalCode) => useRoomStore.setState({ refusalCode, speakingUserIds: [] }),
   });
   const outbox = new UtteranceOutbox({
-    transcribe: async (samples, language) => (await transcribeSamples(samples, [language], roomId)).text,
+    transcribe: async (samples, language) => (await transcribeSamples(samples, { languages: [language], roomId })).text,
     translate: translateForListeners,
     send: (message) => connection.send(message),
     onChange(pendingUtterances) {
       if (session === newSession) {
-        savePendingUtterances(userId, pendingUtterances);
+        savePendingUtterances(pendingUtterances);
       }
     },
   });
@@ -133,23 +128,39 @@ export async function openRoom(roomId: string): Promise<void> {
     connection,
     outbox,
     echoFilter: new EchoFilter(),
+    async start() {
+      outbox.restore((await storedOutbox.read(userId).catch(() => null)) ?? []);
+      await connection.connect();
+    },
     close() {
       stopWatching();
       connection.close();
     },
   };
-  session = newSession;
-
-  outbox.restore((await storedOutbox.read(userId).catch(() => null)) ?? []);
-  await connection.connect();
+  return newSession;
 }
 
 /** Disconnects without leaving: the user counts as a participant until the presence timeout. */
-export function closeRoom(): void {
+function closeRoom(): void {
   const closingSession = session;
   session = null;
   closingSession?.close();
   useRoomStore.setState(initialRoomState);
+}
+
+/** Connects to a room that the user has joined, in place of the open one. Returns the function that closes it. */
+export function openRoom(roomId: string): () => void {
+  closeRoom();
+  const userId = getCurrentUserId();
+  const newSession = userId === null ? null : createSession(roomId, userId);
+  session = newSession;
+  void newSession?.start();
+  return () => {
+    // A screen that is sliding out unmounts after the next room has opened.
+    if (session === newSession) {
+      closeRoom();
+    }
+  };
 }
 
 export function sendText(text: string): void {

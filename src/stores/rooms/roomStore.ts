@@ -17,6 +17,8 @@ export interface RoomState {
   refusalCode: string | null;
   utterances: RoomUtterance[];
   pendingUtterances: PendingUtterance[];
+  /** The text in the composer. */
+  draft: string;
   speakingUserIds: string[];
   /** Someone could not join because the room is full. */
   hasRefusedJoin: boolean;
@@ -28,6 +30,7 @@ export const initialRoomState: RoomState = {
   refusalCode: null,
   utterances: [],
   pendingUtterances: [],
+  draft: '',
   speakingUserIds: [],
   hasRefusedJoin: false,
 };
@@ -53,6 +56,15 @@ export function selectIsHost({ room }: RoomState): boolean {
 
 export function selectIsWritable(state: RoomState): boolean {
   return state.room?.state === 'open' && state.refusalCode === null && !!selectOwnParticipant(state);
+}
+
+/** An ended or left room stays readable; any other refusal hides it. */
+export function selectVisibleRoom({ room, refusalCode }: RoomState): RoomResponse | null {
+  return refusalCode === null || refusalCode === 'room_ended' || refusalCode === 'room_left' ? room : null;
+}
+
+export function setDraft(draft: string): void {
+  useRoomStore.setState({ draft });
 }
 
 export function dismissRefusedJoin(): void {
