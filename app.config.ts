@@ -71,6 +71,10 @@ const plugins: Plugins = [
   ...(hasFirebaseFiles ? firebasePlugins : []),
 ];
 
+// Room links point at the web version, and open the app where it is installed. See docs/rooms.md.
+const webAppUrl = process.env.EXPO_PUBLIC_WEB_URL;
+const roomLinkHosts = webAppUrl ? [new URL(webAppUrl).host] : [];
+
 const config: ExpoConfig = {
   name: 'Maju',
   slug: 'maju',
@@ -82,10 +86,17 @@ const config: ExpoConfig = {
   backgroundColor: BACKGROUND_COLOR,
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    associatedDomains: roomLinkHosts.map((host) => `applinks:${host}`),
     googleServicesFile: hasFirebaseFiles ? firebaseFiles.ios : undefined,
   },
   android: {
     package: APPLICATION_ID,
+    intentFilters: roomLinkHosts.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: { scheme: 'https', host, pathPrefix: '/join/' },
+    })),
     adaptiveIcon: {
       foregroundImage: './src/assets/brand/adaptive-icon.png',
       monochromeImage: './src/assets/brand/monochrome-icon.png',

@@ -35,6 +35,9 @@ const ImportTermsScreen = lazyScreen(
   'ImportTermsScreen',
   { isPrefetched: true },
 );
+const RoomScreen = lazyScreen(() => import('../screens/Room/RoomScreen'), 'RoomScreen', {
+  isPrefetched: true,
+});
 const DialectsScreen = lazyScreen(() => import('../screens/Dialects/DialectsScreen'), 'DialectsScreen');
 const DialectScreen = lazyScreen(() => import('../screens/Dialects/DialectScreen'), 'DialectScreen');
 const NoteScreen = lazyScreen(() => import('../screens/Notes/NoteScreen'), 'NoteScreen', {
@@ -60,6 +63,7 @@ export function RootNavigator() {
       <Stack.Screen name="Glossaries" component={GlossariesScreen} />
       <Stack.Screen name="Glossary" component={GlossaryScreen} />
       <Stack.Screen name="ImportTerms" component={ImportTermsScreen} />
+      <Stack.Screen name="Room" component={RoomScreen} />
       <Stack.Screen name="Dialects" component={DialectsScreen} />
       <Stack.Screen name="Dialect" component={DialectScreen} />
       <Stack.Screen name="Note" component={NoteScreen} getId={({ params }) => params.conversationId} />

@@ -5,6 +5,9 @@ import { lazyScreen } from './lazyScreen';
 import { TabBar } from './TabBar';
 import type { TabParamList } from './types';
 
+const RoomsScreen = lazyScreen(() => import('../screens/Rooms/RoomsScreen'), 'RoomsScreen', {
+  isPrefetched: true,
+});
 const CompanionScreen = lazyScreen(() => import('../screens/Companion/CompanionScreen'), 'CompanionScreen', {
   isPrefetched: true,
 });
@@ -21,6 +24,7 @@ export function TabNavigator() {
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Interpret" component={InterpretScreen} />
+      <Tab.Screen name="Rooms" component={RoomsScreen} />
       <Tab.Screen name="Companion" component={CompanionScreen} />
       <Tab.Screen name="Notes" component={NotesScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />

@@ -1,10 +1,13 @@
 import type { LinkingOptions } from '@react-navigation/native';
 
+import { getWebAppUrl } from '../services/rooms/webAppUrl';
 import type { RootStackParamList } from './types';
+
+const webAppUrl = getWebAppUrl();
 
 /** The path of each screen, for maju:// links on phones and for the address bar on the web. */
 export const linking: LinkingOptions<RootStackParamList> = {
-  prefixes: ['maju://'],
+  prefixes: webAppUrl ? ['maju://', webAppUrl] : ['maju://'],
   config: {
     // A linked screen opens on top of the tabs, so that going back stays in the app.
     initialRouteName: 'Tabs',
@@ -12,6 +15,7 @@ export const linking: LinkingOptions<RootStackParamList> = {
       Tabs: {
         screens: {
           Interpret: '',
+          Rooms: { path: 'rooms', alias: ['join/:code'] },
           Companion: 'companion',
           Notes: 'notes',
           Settings: 'settings',
@@ -19,6 +23,7 @@ export const linking: LinkingOptions<RootStackParamList> = {
       },
       FaceToFace: 'face-to-face',
       Simultaneous: 'listen',
+      Room: 'rooms/:roomId',
       Note: 'notes/:conversationId',
       Instructions: 'companion/instructions',
       WordChain: 'companion/word-chain',

@@ -4,6 +4,8 @@ import type { StackScreenProps } from '@react-navigation/stack';
 
 export type TabParamList = {
   Interpret: undefined;
+  /** `code` comes from a room link and starts joining. */
+  Rooms: { code?: string } | undefined;
   /** `draft` prefills the composer. */
   Companion: { draft?: string } | undefined;
   Notes: undefined;
@@ -14,6 +16,7 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   FaceToFace: undefined;
   Simultaneous: undefined;
+  Room: { roomId: string };
   Note: { conversationId: string };
   Instructions: undefined;
   WordChain: undefined;

@@ -8,5 +8,7 @@ import './interpreterDraftStore';
 import './interpreterPreferencesStore';
 import './profileStore';
 import './simultaneousStore';
+import './rooms/roomDownloads';
+import './rooms/roomPreferencesStore';
 import './speechStore';
 import './syncStore';

@@ -7,8 +7,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from maju.accounts.models import User
 from maju.context import AppContext
-from maju.conversations.models import Utterance
+from maju.conversations.models import Conversation, Utterance
 from maju.conversations.service import create_room_conversation
+from maju.conversations.tasks import enqueue_summaries
 from maju.database import get_current_time
 from maju.errors import ApiError, NotFoundError
 from maju.languages import LanguageCode
@@ -136,11 +137,11 @@ async def mark_room_ended(session: AsyncSession, room: Room) -> None:
     await append_event(session, room, "end")
 
 
-async def end_locked_room(session: AsyncSession, room: Room) -> UUID | None:
-    """End room and return the id of the host's note, or None if nobody spoke."""
+async def end_locked_room(session: AsyncSession, room: Room) -> None:
+    """End room and turn its transcript into the host's note, whose summary is left pending."""
     await mark_room_ended(session, room)
     host = await session.get_one(Participant, (room.id, room.host_id))
-    conversation = await create_room_conversation(
+    await create_room_conversation(
         session,
         room_id=room.id,
         host_id=room.host_id,
@@ -148,12 +149,12 @@ async def end_locked_room(session: AsyncSession, room: Room) -> UUID | None:
         title=room.title,
         created_at=room.created_at,
     )
-    return conversation.id if conversation else None
 
 
 async def end_room(context: AppContext, room_id: UUID, host_id: UUID) -> None:
     async with context.database.begin() as session:
         await end_locked_room(session, await lock_as_host(session, room_id, host_id))
+    await enqueue_summaries(context, Conversation.room_id == room_id)
 
 
 async def add_utterance(

@@ -113,7 +113,8 @@ function createSession(roomId: string, userId: string): RoomSession {
     onRefusal: (refusalCode) => useRoomStore.setState({ refusalCode, speakingUserIds: [] }),
   });
   const outbox = new UtteranceOutbox({
-    transcribe: async (samples, language) => (await transcribeSamples(samples, { languages: [language], roomId })).text,
+    transcribe: async (samples, language) =>
+      (await transcribeSamples(samples, { languages: [language], roomId })).text,
     translate: translateForListeners,
     send: (message) => connection.send(message),
     onChange(pendingUtterances) {

@@ -1,6 +1,11 @@
 import { create } from 'zustand';
 
-import type { ParticipantResponse, RoomResponse, RoomServerMessage, RoomUtterance } from '../../api/generated';
+import type {
+  ParticipantResponse,
+  RoomResponse,
+  RoomServerMessage,
+  RoomUtterance,
+} from '../../api/generated';
 import type { LanguageCode } from '../../constants/languages';
 import type { ConnectionStatus } from '../../services/rooms/RoomConnection';
 import type { PendingUtterance } from '../../services/rooms/UtteranceOutbox';
@@ -87,7 +92,9 @@ export function reduceRoomMessage(state: RoomState, message: RoomServerMessage):
       // A speechEnd that was sent during the disconnection is not replayed.
       return { speakingUserIds: [] };
     case 'speechStart':
-      return message.userId ? { speakingUserIds: [...listOtherSpeakers(message.userId), message.userId] } : {};
+      return message.userId
+        ? { speakingUserIds: [...listOtherSpeakers(message.userId), message.userId] }
+        : {};
     case 'speechEnd':
     case 'leave':
     case 'kick':

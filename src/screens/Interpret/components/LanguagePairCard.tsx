@@ -15,7 +15,7 @@ import { colors, gradients } from '../../../constants/theme';
 import type { Side } from '../../../services/interpreter/turn';
 import { useConnectivityStore } from '../../../stores/connectivityStore';
 import { swapLanguages, useLanguagePair } from '../../../stores/interpreterPreferencesStore';
-import { useLanguageNotes } from '../hooks/useLanguageNotes';
+import { useLanguageNotes } from '../../../hooks/useLanguageNotes';
 import { styles } from '../styles/InterpretScreen.styles';
 import { SideLanguagePicker } from './SideLanguagePicker';
 

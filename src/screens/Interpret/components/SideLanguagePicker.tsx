@@ -1,7 +1,7 @@
 import { LanguagePickerSheet } from '../../../components/LanguagePickerSheet';
 import type { Side } from '../../../services/interpreter/turn';
 import { selectLanguage, useLanguagePair } from '../../../stores/interpreterPreferencesStore';
-import { useLanguageNotes } from '../hooks/useLanguageNotes';
+import { useLanguageNotes } from '../../../hooks/useLanguageNotes';
 
 interface SideLanguagePickerProps {
   side: Side;

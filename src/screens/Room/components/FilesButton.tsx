@@ -20,7 +20,12 @@ export function FilesButton({ room, openOverlay }: { room: RoomResponse; openOve
       />
       {room.fileCount > 0 && (
         <View style={styles.badge}>
-          <AppText variant="captionStrong" align="center" color={colors.textOnColor} maxFontSizeMultiplier={1}>
+          <AppText
+            variant="captionStrong"
+            align="center"
+            color={colors.textOnColor}
+            maxFontSizeMultiplier={1}
+          >
             {room.fileCount}
           </AppText>
         </View>

@@ -27,7 +27,10 @@ interface FilesSheetProps {
 
 function FileList({ room }: { room: RoomResponse }) {
   const { t } = useTranslation();
-  const { files, hasMoreFiles, errorCode, retryLoading, loadMoreFiles } = useRoomFiles(room.id, room.fileCount);
+  const { files, hasMoreFiles, errorCode, retryLoading, loadMoreFiles } = useRoomFiles(
+    room.id,
+    room.fileCount,
+  );
   const uploads = useUploadStore((state) => state.uploads).filter(({ roomId }) => roomId === room.id);
   const { isRunning, runAction } = useAsyncAction();
   const userId = getCurrentUserId();

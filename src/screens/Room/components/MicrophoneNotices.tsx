@@ -10,11 +10,7 @@ import {
   useRoomMicrophoneStore,
 } from '../../../stores/rooms/roomMicrophoneStore';
 import { useRoomPreferencesStore } from '../../../stores/rooms/roomPreferencesStore';
-import {
-  confirmEarphones,
-  hasEarphones,
-  useRoomSpeechStore,
-} from '../../../stores/rooms/roomSpeechStore';
+import { confirmEarphones, hasEarphones, useRoomSpeechStore } from '../../../stores/rooms/roomSpeechStore';
 
 /** Explains why the microphone or speech output is not working. At most one notice shows. */
 export function MicrophoneNotices() {

@@ -13,7 +13,13 @@ import type { OpenOverlay } from '../roomOverlay';
 
 const FLAG_SIZE = 38;
 
-function ParticipantAvatar({ participant, onPress }: { participant: ParticipantResponse; onPress: () => void }) {
+function ParticipantAvatar({
+  participant,
+  onPress,
+}: {
+  participant: ParticipantResponse;
+  onPress: () => void;
+}) {
   const { t } = useTranslation();
   const isSpeaking = useRoomStore((state) => state.speakingUserIds.includes(participant.userId));
   const name = participant.userId === getCurrentUserId() ? t('common.you') : participant.displayName;
@@ -26,7 +32,13 @@ function ParticipantAvatar({ participant, onPress }: { participant: ParticipantR
       <View style={[styles.ring, isSpeaking && styles.speakingRing, !participant.isPresent && styles.away]}>
         <Flag language={participant.language} size={FLAG_SIZE} />
       </View>
-      <AppText variant="caption" align="center" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.name}>
+      <AppText
+        variant="caption"
+        align="center"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+        style={styles.name}
+      >
         {name}
       </AppText>
     </Touchable>
@@ -40,7 +52,11 @@ export function ParticipantStrip({ room, openOverlay }: { room: RoomResponse; op
   const participants = [...room.participants].sort((left, right) => +isOwn(right) - +isOwn(left));
   return (
     <View style={styles.strip}>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.participants}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.participants}
+      >
         {participants.map((participant) => (
           <ParticipantAvatar
             key={participant.userId}

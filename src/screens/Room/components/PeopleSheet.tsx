@@ -82,7 +82,8 @@ export function PeopleSheet({ room, isVisible, onClose, onUpgradeRequired }: Peo
             title={participant.displayName}
             subtitle={describeParticipant(participant)}
             control={
-              isHost && participant.role !== 'host' && <KickButton roomId={room.id} participant={participant} />
+              isHost &&
+              participant.role !== 'host' && <KickButton roomId={room.id} participant={participant} />
             }
           />
         ))}

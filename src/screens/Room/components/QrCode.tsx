@@ -11,7 +11,9 @@ const QUIET_ZONE = 4;
 
 export function QrCode({ text, accessibilityLabel }: { text: string; accessibilityLabel: string }) {
   const { data: rows, size } = useMemo(() => encode(text, { ecc: 'M', border: QUIET_ZONE }), [text]);
-  const path = rows.flatMap((row, y) => row.map((isDark, x) => (isDark ? `M${x} ${y}h1v1h-1z` : ''))).join('');
+  const path = rows
+    .flatMap((row, y) => row.map((isDark, x) => (isDark ? `M${x} ${y}h1v1h-1z` : '')))
+    .join('');
   return (
     <View accessible role="img" accessibilityLabel={accessibilityLabel} style={styles.frame}>
       <Svg width={SIZE} height={SIZE} viewBox={`0 0 ${size} ${size}`}>

@@ -6,11 +6,13 @@ import type { RoomResponse } from '../../../api/generated';
 import { Composer } from '../../../components/Composer';
 import { IconButton } from '../../../components/IconButton';
 import { spacing } from '../../../constants/theme';
+import { listTargetLanguages } from '../../../services/rooms/listeners';
 import { dismissMicrophoneError, stopMicrophone } from '../../../stores/rooms/roomMicrophoneStore';
 import { useRoomPreferencesStore } from '../../../stores/rooms/roomPreferencesStore';
 import { sendText } from '../../../stores/rooms/roomSession';
 import { setSpeechEnabled } from '../../../stores/rooms/roomSpeechStore';
 import { selectIsHost, selectOwnLanguage, setDraft, useRoomStore } from '../../../stores/rooms/roomStore';
+import { GlossaryButton } from '../../Glossary/components/GlossaryButton';
 import type { OpenOverlay } from '../roomOverlay';
 import { FilesButton } from './FilesButton';
 import { MicrophoneNotices } from './MicrophoneNotices';
@@ -71,7 +73,14 @@ export function RoomControls({ room, openOverlay }: { room: RoomResponse; openOv
   const isHost = useRoomStore(selectIsHost);
   const [isTyping, setIsTyping] = useState(false);
   const isLecture = room.type === 'lecture';
-  const tools = <FilesButton room={room} openOverlay={openOverlay} />;
+  const sourceLang = useRoomStore(selectOwnLanguage);
+  const [targetLang] = listTargetLanguages(room, sourceLang);
+  const tools = (
+    <>
+      <FilesButton room={room} openOverlay={openOverlay} />
+      <GlossaryButton languages={targetLang && { sourceLang, targetLang }} />
+    </>
+  );
 
   function startTyping() {
     void stopMicrophone();

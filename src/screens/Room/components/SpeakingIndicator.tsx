@@ -5,7 +5,10 @@ import type { RoomResponse } from '../../../api/generated';
 import { AppText } from '../../../components/AppText';
 import { LevelMeter } from '../../../components/LevelMeter';
 import { spacing } from '../../../constants/theme';
-import { subscribeToMicrophoneLevel, useRoomMicrophoneStore } from '../../../stores/rooms/roomMicrophoneStore';
+import {
+  subscribeToMicrophoneLevel,
+  useRoomMicrophoneStore,
+} from '../../../stores/rooms/roomMicrophoneStore';
 import { useRoomStore } from '../../../stores/rooms/roomStore';
 import { getCurrentUserId } from '../../../stores/userStores';
 

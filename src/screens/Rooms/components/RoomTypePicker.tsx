@@ -22,7 +22,10 @@ export function RoomTypePicker({ value, onChange }: { value: RoomType; onChange:
               accessibilityLabel={name}
               aria-checked={type === value}
               onPress={() => onChange(type)}
-              style={[styles.option, type === value && { borderColor: color, backgroundColor: getTint(color) }]}
+              style={[
+                styles.option,
+                type === value && { borderColor: color, backgroundColor: getTint(color) },
+              ]}
             >
               <Icon name={icon} size={26} color={color} />
               <AppText variant="label" align="center" maxFontSizeMultiplier={1.3}>

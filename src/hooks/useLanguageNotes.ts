@@ -1,6 +1,6 @@
-import type { LanguageNote } from '../../../components/LanguageGrid';
-import type { LanguageCode } from '../../../constants/languages';
-import { getSpeechOutput, isRecognitionWeak, useCapabilitiesStore } from '../../../stores/capabilitiesStore';
+import type { LanguageNote } from '../components/LanguageGrid';
+import type { LanguageCode } from '../constants/languages';
+import { getSpeechOutput, isRecognitionWeak, useCapabilitiesStore } from '../stores/capabilitiesStore';
 
 /** Returns a function that lists a language's limits. A language with a server voice has no voice note. */
 export function useLanguageNotes(): (language: LanguageCode) => LanguageNote[] {
