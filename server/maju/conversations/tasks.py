@@ -110,7 +110,7 @@ async def finish_summary(
     async with context.database.begin() as session:
         await lock_records(session, leased.owner_id)
         conversation = await session.get(Conversation, leased.id)
-        # A conversation that was merged into another account keeps its lease, and is queued when that expires.
+        # One that was merged into another account meanwhile is queued again when its lease expires.
         if conversation is None or conversation.owner_id != leased.owner_id:
             return
         conversation.summary_lease_expires_at = None

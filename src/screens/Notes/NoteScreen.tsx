@@ -61,7 +61,7 @@ function NoteContent({ conversation, onClose }: NoteContentProps) {
           {`${date} · ${formatNoteDetails(conversation, language, t)}`}
         </AppText>
       </View>
-      <SummaryCards conversation={conversation} />
+      <SummaryCards conversation={conversation} utterances={utterances} />
       <SectionLabel>{t('notes.transcript')}</SectionLabel>
     </View>
   );

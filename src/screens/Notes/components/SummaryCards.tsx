@@ -9,8 +9,8 @@ import { Card } from '../../../components/Card';
 import { Icon, type IconName } from '../../../components/Icon';
 import { colors, spacing } from '../../../constants/theme';
 import { useSurroundingLanguage } from '../../../hooks/useSurroundingLanguage';
-import { MIN_SUMMARY_UTTERANCE_COUNT } from '../../../services/notes/transcript';
-import type { Conversation } from '../../../services/sync/records';
+import { getLineText, MIN_SUMMARY_UTTERANCE_COUNT } from '../../../services/notes/transcript';
+import type { Conversation, Utterance } from '../../../services/sync/records';
 import { useConnectivityStore } from '../../../stores/connectivityStore';
 import { requestSummary } from '../../../stores/notesStore';
 import { ignoreShownFailure } from '../../../stores/syncStore';
@@ -19,14 +19,17 @@ interface SummaryProps {
   conversation: Conversation;
 }
 
-export function SummaryCards({ conversation }: SummaryProps) {
+export function SummaryCards({ conversation, utterances }: SummaryProps & { utterances: readonly Utterance[] }) {
   const { t } = useTranslation();
   const language = useSurroundingLanguage();
   const { actionItems, summaryLanguage, summaryState } = conversation;
+  const hasOtherLanguage =
+    (summaryState === 'done' && summaryLanguage !== language) ||
+    utterances.some((utterance) => getLineText(utterance, language).language !== language);
 
   return (
     <>
-      {summaryLanguage !== language && (
+      {hasOtherLanguage && summaryState !== 'pending' && (
         <Banner
           icon="language"
           message={t('notes.otherLanguage')}
@@ -75,21 +78,7 @@ function SummaryBody({ conversation }: SummaryProps) {
   );
 
   if (utteranceCount < MIN_SUMMARY_UTTERANCE_COUNT) {
-    return (
-      <>
-        <AppText color={colors.textMuted}>{t('notes.tooShort')}</AppText>
-        {/* The job of a short note only translates its lines. */}
-        {summaryState === 'failed' && (
-          <Button
-            label={t('common.translationFailed')}
-            variant="secondary"
-            size="small"
-            style={styles.button}
-            onPress={() => requestSummary(conversation).catch(ignoreShownFailure)}
-          />
-        )}
-      </>
-    );
+    return <AppText color={colors.textMuted}>{t('notes.tooShort')}</AppText>;
   }
   switch (summaryState) {
     case 'done':
