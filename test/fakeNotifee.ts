@@ -1,7 +1,9 @@
 import type { Event, Notification, TimestampTrigger } from '@notifee/react-native';
 
 const { AlarmType, TriggerType } = jest.requireActual('@notifee/react-native/dist/types/Trigger');
-const { AuthorizationStatus, EventType } = jest.requireActual('@notifee/react-native/dist/types/Notification');
+const { AuthorizationStatus, EventType } = jest.requireActual(
+  '@notifee/react-native/dist/types/Notification',
+);
 const { AndroidImportance } = jest.requireActual('@notifee/react-native/dist/types/NotificationAndroid');
 
 /** Android's limit, the lower of the two systems'. */
@@ -24,7 +26,9 @@ function getSettings() {
 }
 
 function removePending(ids: (string | undefined)[]): void {
-  notificationSystem.pending = notificationSystem.pending.filter(({ notification }) => !ids.includes(notification.id));
+  notificationSystem.pending = notificationSystem.pending.filter(
+    ({ notification }) => !ids.includes(notification.id),
+  );
 }
 
 export const notifeeModule = {

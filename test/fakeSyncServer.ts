@@ -2,7 +2,12 @@ import type { Batch } from '../src/services/sync/changes';
 import { COLLECTION_NAMES, type CollectionName, type RecordFields } from '../src/services/sync/records';
 import type { PullPage, Refusal, SyncTransport } from '../src/services/sync/types';
 
-type Row = { collection: CollectionName; parentId: string | null; version: number; fields: RecordFields | null };
+type Row = {
+  collection: CollectionName;
+  parentId: string | null;
+  version: number;
+  fields: RecordFields | null;
+};
 
 /** An in-memory model of one account on the server. server/tests/sync checks the real one against the same rules. */
 export class FakeSyncServer implements SyncTransport {
@@ -27,7 +32,9 @@ export class FakeSyncServer implements SyncTransport {
   }
 
   async pullPage(cursor: number): Promise<PullPage> {
-    const changes = [...this.rows].filter(([, row]) => row.version > cursor).sort((a, b) => a[1].version - b[1].version);
+    const changes = [...this.rows]
+      .filter(([, row]) => row.version > cursor)
+      .sort((a, b) => a[1].version - b[1].version);
     const page = changes.slice(0, this.pageSize);
     const hasMore = changes.length > page.length;
     const records = COLLECTION_NAMES.map((name) => [
@@ -59,13 +66,20 @@ export class FakeSyncServer implements SyncTransport {
       return undefined;
     }
     if (operation === 'delete') {
-      [...this.rows].filter(([, child]) => child.parentId === fields.id && child.fields).forEach(([id]) => this.rows.delete(id));
+      [...this.rows]
+        .filter(([, child]) => child.parentId === fields.id && child.fields)
+        .forEach(([id]) => this.rows.delete(id));
       this.rows.set(fields.id, { collection, parentId, version: ++this.version, fields: null });
       return undefined;
     }
     const code = operation === 'update' && !row ? 'not_found' : this.getRefusalCode(fields);
     if (!code) {
-      this.rows.set(fields.id, { collection, parentId, version: ++this.version, fields: { ...row?.fields, ...fields } });
+      this.rows.set(fields.id, {
+        collection,
+        parentId,
+        version: ++this.version,
+        fields: { ...row?.fields, ...fields },
+      });
     }
     return code;
   }

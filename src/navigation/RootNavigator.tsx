@@ -43,6 +43,9 @@ const DialectScreen = lazyScreen(() => import('../screens/Dialects/DialectScreen
 const NoteScreen = lazyScreen(() => import('../screens/Notes/NoteScreen'), 'NoteScreen', {
   isPrefetched: true,
 });
+const MemoriesScreen = lazyScreen(() => import('../screens/Memories/MemoriesScreen'), 'MemoriesScreen', {
+  isPrefetched: true,
+});
 
 const Stack = createStackNavigator<RootStackParamList>();
 
@@ -67,6 +70,7 @@ export function RootNavigator() {
       <Stack.Screen name="Dialects" component={DialectsScreen} />
       <Stack.Screen name="Dialect" component={DialectScreen} />
       <Stack.Screen name="Note" component={NoteScreen} getId={({ params }) => params.conversationId} />
+      <Stack.Screen name="Memories" component={MemoriesScreen} />
     </Stack.Navigator>
   );
 }

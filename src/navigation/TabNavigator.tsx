@@ -4,6 +4,7 @@ import { InterpretScreen } from '../screens/Interpret/InterpretScreen';
 import { lazyScreen } from './lazyScreen';
 import { TabBar } from './TabBar';
 import type { TabParamList } from './types';
+import { useReminderNavigation } from './useReminderNavigation';
 
 const RoomsScreen = lazyScreen(() => import('../screens/Rooms/RoomsScreen'), 'RoomsScreen', {
   isPrefetched: true,
@@ -21,6 +22,7 @@ const SettingsScreen = lazyScreen(() => import('../screens/Settings/SettingsScre
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator() {
+  useReminderNavigation();
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Interpret" component={InterpretScreen} />

@@ -24,6 +24,7 @@ export const linking: LinkingOptions<RootStackParamList> = {
       FaceToFace: 'face-to-face',
       Simultaneous: 'listen',
       Room: 'rooms/:roomId',
+      Memories: 'memories',
       Note: 'notes/:conversationId',
       Instructions: 'companion/instructions',
       WordChain: 'companion/word-chain',

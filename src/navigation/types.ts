@@ -17,6 +17,7 @@ export type RootStackParamList = {
   FaceToFace: undefined;
   Simultaneous: undefined;
   Room: { roomId: string };
+  Memories: undefined;
   Note: { conversationId: string };
   Instructions: undefined;
   WordChain: undefined;

@@ -8,16 +8,13 @@ import { loadUserStores, resetUserStores } from './userStores';
 const START_TIME = Date.parse('2027-01-11T09:00Z');
 
 function saveLines(count: number, translation = 'Please check.'): Promise<string> {
-  const utterances = Array.from(
-    { length: count },
-    (_value, index): NewUtterance => ({
-      sourceLang: 'ko',
-      text: `${index}번 확인해 주세요.`,
-      translations: { en: translation },
-      startedAt: new Date(START_TIME + index * 5_000).toISOString(),
-      durationMs: 4_000.4,
-    }),
-  );
+  const utterances = Array.from({ length: count }, (_value, index): NewUtterance => ({
+    sourceLang: 'ko',
+    text: `${index}번 확인해 주세요.`,
+    translations: { en: translation },
+    startedAt: new Date(START_TIME + index * 5_000).toISOString(),
+    durationMs: 4_000.4,
+  }));
   return saveConversation({ mode: 'simultaneous', languages: ['en', 'ko'], utterances });
 }
 
@@ -35,7 +32,9 @@ test('3,000 utterances saved offline are all there after a restart', async () =>
   await loadUserStores('user');
 
   expect(await loadRecords('utterances', id)).toHaveLength(3_000);
-  expect(await loadRecords('conversations')).toMatchObject([{ utteranceCount: 3_000, durationMs: 14_999_000 }]);
+  expect(await loadRecords('conversations')).toMatchObject([
+    { utteranceCount: 3_000, durationMs: 14_999_000 },
+  ]);
 });
 
 test('the summary is requested after the last page of the transcript', async () => {

@@ -102,7 +102,9 @@ test('deleting a date cancels its reminders', async () => {
 });
 
 test('with 40 dates, a nearer one still fits the limit of the system', async () => {
-  await saveMemories(...Array.from({ length: 40 }, (_value, index) => buildDateMemory({ month: 3 + (index % 10) })));
+  await saveMemories(
+    ...Array.from({ length: 40 }, (_value, index) => buildDateMemory({ month: 3 + (index % 10) })),
+  );
 
   await saveMemories(buildDateMemory({ month: 1, day: 20 }));
 
@@ -193,7 +195,11 @@ test('pressing a reminder leaves a draft for the companion', async () => {
   await saveMemories(buildDateMemory());
   const [{ notification }] = notificationSystem.pending;
 
-  notificationSystem.eventListeners.forEach((listener) => listener({ type: EventType.PRESS, detail: { notification } }));
+  notificationSystem.eventListeners.forEach((listener) =>
+    listener({ type: EventType.PRESS, detail: { notification } }),
+  );
 
-  expect(useRemindersStore.getState().pendingDraft).toBe('Help me write a message for this day: Sister’s birthday');
+  expect(useRemindersStore.getState().pendingDraft).toBe(
+    'Help me write a message for this day: Sister’s birthday',
+  );
 });

@@ -47,7 +47,10 @@ export const useRemindersStore = create<RemindersState>(() => ({
 }));
 
 // Android reports "denied" before the first request too, so the app remembers that it has asked.
-const storedHasRequested = createStoredValue('hasRequestedNotifications', { version: 1, schema: z.boolean() });
+const storedHasRequested = createStoredValue('hasRequestedNotifications', {
+  version: 1,
+  schema: z.boolean(),
+});
 const enqueue = createSerialQueue();
 let subscriptions: (() => void)[] = [];
 
@@ -61,7 +64,9 @@ export function useDateOccurrences(): DateOccurrence[] {
 
 /** Brings the system's notifications in line with the current memories, clock and language. It never rejects. */
 export function reconcileReminders(): Promise<void> {
-  return enqueue(scheduleReminders).catch(() => useRemindersStore.setState({ status: 'failed', reminders: [] }));
+  return enqueue(scheduleReminders).catch(() =>
+    useRemindersStore.setState({ status: 'failed', reminders: [] }),
+  );
 }
 
 async function scheduleReminders(): Promise<void> {
@@ -107,7 +112,10 @@ function reconcileIfClockChanged(): void {
 
 function startReminders(): void {
   stopReminders();
-  const appState = AppState.addEventListener('change', (status) => status === 'active' && reconcileReminders());
+  const appState = AppState.addEventListener(
+    'change',
+    (status) => status === 'active' && reconcileReminders(),
+  );
   const clockTimer = setInterval(reconcileIfClockChanged, CLOCK_CHECK_INTERVAL_MS);
   subscriptions = [
     () => appState.remove(),

@@ -7,6 +7,7 @@ import './dialectStore';
 import './interpreterDraftStore';
 import './interpreterPreferencesStore';
 import './profileStore';
+import './remindersStore';
 import './simultaneousStore';
 import './rooms/roomDownloads';
 import './rooms/roomPreferencesStore';

@@ -11,6 +11,7 @@ import type { TabScreenProps } from '../../navigation/types';
 import { setDraftText } from '../../stores/chatStore';
 import { useConnectivityStore } from '../../stores/connectivityStore';
 import { useRecords } from '../../stores/syncStore';
+import { DateBanner } from '../Memories/components/DateBanner';
 import { ActivityChips } from './components/ActivityChips';
 import { ChatComposer } from './components/ChatComposer';
 import { ChatHistory } from './components/ChatHistory';
@@ -39,11 +40,18 @@ export function CompanionScreen({ navigation, route }: TabScreenProps<'Companion
         memoryCount > 0 ? t('companion.memoryCount', { count: memoryCount }) : t('companion.noMemories')
       }
       actions={
-        <IconButton
-          icon="options-outline"
-          accessibilityLabel={t('companion.instructions.title')}
-          onPress={() => navigation.navigate('Instructions')}
-        />
+        <>
+          <IconButton
+            icon="heart-outline"
+            accessibilityLabel={t('memories.title')}
+            onPress={() => navigation.navigate('Memories')}
+          />
+          <IconButton
+            icon="options-outline"
+            accessibilityLabel={t('companion.instructions.title')}
+            onPress={() => navigation.navigate('Instructions')}
+          />
+        </>
       }
     />
   );
@@ -52,6 +60,7 @@ export function CompanionScreen({ navigation, route }: TabScreenProps<'Companion
     <Screen header={header} edges={['top']} hasGutter={false} style={styles.content}>
       <View style={styles.banners}>
         {!isOnline && <Banner tone="warning" icon="cloud-offline" message={t('common.noConnection')} />}
+        <DateBanner onWrite={setDraftText} />
       </View>
       <ChatHistory />
       <View style={styles.controls}>

@@ -33,7 +33,10 @@ test('a solar date drops the leap month of an earlier lunar choice', () => {
 });
 
 test('a fact ignores the date fields', () => {
-  expect(parseMemoryForm(buildForm({ kind: 'fact', month: '99' }))).toMatchObject({ kind: 'fact', date: null });
+  expect(parseMemoryForm(buildForm({ kind: 'fact', month: '99' }))).toMatchObject({
+    kind: 'fact',
+    date: null,
+  });
 });
 
 test('blank text is refused', () => {

@@ -28,7 +28,13 @@ function isCurrent(scheduled: Notification, { id, title, body, timestamp }: Remi
   );
 }
 
-async function scheduleNotification({ id, title, body, draft, timestamp }: ReminderNotification): Promise<void> {
+async function scheduleNotification({
+  id,
+  title,
+  body,
+  draft,
+  timestamp,
+}: ReminderNotification): Promise<void> {
   await notifee.createTriggerNotification(
     {
       id,

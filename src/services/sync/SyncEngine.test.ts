@@ -74,7 +74,9 @@ test('a failed device write rejects and changes nothing', async () => {
 });
 
 test('20,000 terms upload in pages and fit the limit for stored values', async () => {
-  const terms = Array.from({ length: 20_000 }, () => buildTerm(glossary.id, { note: '용접 부위'.repeat(10) }));
+  const terms = Array.from({ length: 20_000 }, () =>
+    buildTerm(glossary.id, { note: '용접 부위'.repeat(10) }),
+  );
 
   await commitAndSynchronize(createChanges('create', 'terms', terms));
 
@@ -152,7 +154,9 @@ describe('a refused term', () => {
   });
 
   test('is retried with the edits that followed it', async () => {
-    await commitAndSynchronize([{ ...TERMS, operation: 'update', records: [{ id: term.id, targetText: 'weld' }] }]);
+    await commitAndSynchronize([
+      { ...TERMS, operation: 'update', records: [{ id: term.id, targetText: 'weld' }] },
+    ]);
 
     await engine.resolveRefusals('retry');
     await engine.synchronize();

@@ -9,7 +9,11 @@ beforeEach(() => {
   jest.useFakeTimers();
   synchronize.mockReset().mockResolvedValue();
   isOnline = true;
-  scheduler = new SyncScheduler({ synchronize, canRun: () => isOnline, getPollIntervalMs: () => POLL_INTERVAL_MS });
+  scheduler = new SyncScheduler({
+    synchronize,
+    canRun: () => isOnline,
+    getPollIntervalMs: () => POLL_INTERVAL_MS,
+  });
 });
 
 afterEach(() => {

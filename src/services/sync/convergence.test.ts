@@ -15,7 +15,20 @@ const SMALL_PAGE_SIZE = 3;
 
 const stepArbitrary = fc.record({
   deviceIndex: fc.nat(1),
-  action: fc.constantFrom('addGlossary', 'addTerm', 'addTerm', 'edit', 'edit', 'edit', 'delete', 'sync', 'sync', 'interruptedSync', 'interruptedSync', 'restart'),
+  action: fc.constantFrom(
+    'addGlossary',
+    'addTerm',
+    'addTerm',
+    'edit',
+    'edit',
+    'edit',
+    'delete',
+    'sync',
+    'sync',
+    'interruptedSync',
+    'interruptedSync',
+    'restart',
+  ),
   choice: fc.nat(30),
 });
 type Step = typeof stepArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
@@ -48,7 +61,9 @@ class Device {
 
   async listRecords(): Promise<RecordFields[]> {
     const glossaries = await this.engine.loadRecords({ collection: 'glossaries', parentId: null });
-    const terms = await Promise.all(glossaries.map(({ id }) => this.engine.loadRecords({ collection: 'terms', parentId: id })));
+    const terms = await Promise.all(
+      glossaries.map(({ id }) => this.engine.loadRecords({ collection: 'terms', parentId: id })),
+    );
     return [...glossaries, ...terms.flat()];
   }
 
@@ -108,11 +123,15 @@ async function runScenario(steps: Step[]) {
     await device.engine.synchronize();
   }
   const serverRecords = [...server.listRecords('glossaries'), ...server.listRecords('terms')];
-  const survivors = created.filter(({ id, glossaryId }) => !deletedIds.has(id) && !deletedIds.has(glossaryId));
+  const survivors = created.filter(
+    ({ id, glossaryId }) => !deletedIds.has(id) && !deletedIds.has(glossaryId),
+  );
   return { server, serverRecords, devices, survivors, edits };
 }
 
-function checkProperty(assertOutcome: (outcome: Awaited<ReturnType<typeof runScenario>>) => Promise<void> | void) {
+function checkProperty(
+  assertOutcome: (outcome: Awaited<ReturnType<typeof runScenario>>) => Promise<void> | void,
+) {
   const stepsArbitrary = fc.array(stepArbitrary, { minLength: 10, maxLength: 60, size: 'max' });
   return fc.assert(
     fc.asyncProperty(stepsArbitrary, async (steps) => assertOutcome(await runScenario(steps))),
@@ -144,7 +163,9 @@ test('every edit of a remaining record is applied once, in the order of its devi
     const appliedValues = server.appliedBatches.flatMap(({ records }) => records.flatMap(Object.values));
     for (const deviceIndex of [0, 1]) {
       const expectedValues = edits
-        .filter((edit) => edit.deviceIndex === deviceIndex && survivors.some(({ id }) => id === edit.recordId))
+        .filter(
+          (edit) => edit.deviceIndex === deviceIndex && survivors.some(({ id }) => id === edit.recordId),
+        )
         .map(({ value }) => value);
       expect(appliedValues.filter((value) => expectedValues.includes(value))).toEqual(expectedValues);
     }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '../../../components/Banner';
 import { spacing } from '../../../constants/theme';
@@ -12,25 +12,27 @@ const MAX_BANNER_COUNT = 3;
 
 interface DateBannerProps {
   onWrite: (draft: string) => void;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** Today's and tomorrow's dates. It renders nothing on other days. */
-export function DateBanner({ onWrite, style }: DateBannerProps) {
+export function DateBanner({ onWrite }: DateBannerProps) {
   const { t } = useTranslation();
   const occurrences = useDateOccurrences().filter(({ daysUntil }) => daysUntil === 0 || daysUntil === 1);
   if (occurrences.length === 0) {
     return null;
   }
   return (
-    <View style={[styles.banners, style]}>
+    <View style={styles.banners}>
       {occurrences.slice(0, MAX_BANNER_COUNT).map(({ memory, daysUntil }) => (
         <Banner
           key={memory.id}
           tone="date"
           icon={OCCASION_STYLES[memory.occasion].icon}
           message={formatReminderTitle(memory, daysUntil === 0 ? 'today' : 'tomorrow')}
-          action={{ label: t('memories.reminders.write'), onPress: () => onWrite(formatGreetingDraft(memory)) }}
+          action={{
+            label: t('memories.reminders.write'),
+            onPress: () => onWrite(formatGreetingDraft(memory)),
+          }}
         />
       ))}
     </View>

@@ -41,7 +41,12 @@ export function NextDateCard({ occurrence, onPress }: DateCardProps) {
   const reminderText = useReminderText(occurrence);
   const { icon, color } = OCCASION_STYLES[occurrence.memory.occasion];
   return (
-    <Card gradient={gradients.date} borderColor={withOpacity(colors.pink, 0.45)} onPress={onPress} style={styles.card}>
+    <Card
+      gradient={gradients.date}
+      borderColor={withOpacity(colors.pink, 0.45)}
+      onPress={onPress}
+      style={styles.card}
+    >
       <View style={styles.row}>
         <DateTile occurrence={occurrence} />
         <View style={styles.text}>
@@ -88,20 +93,28 @@ function useReminderText({ memory, day }: DateOccurrence): string | undefined {
     return t('memories.reminders.calendarHint');
   }
   const timestamps = reminders
-    .filter((reminder) => reminder.memory.id === memory.id && getLocalDay(reminder.timestamp, timeZone) <= day)
+    .filter(
+      (reminder) => reminder.memory.id === memory.id && getLocalDay(reminder.timestamp, timeZone) <= day,
+    )
     .map(({ timestamp }) => timestamp);
   if (timestamps.length === 0) {
     return undefined;
   }
   const time = formatDateTime(timestamps[0], language, { hour: 'numeric', minute: '2-digit', timeZone });
-  const [firstDate, secondDate] = timestamps.map((timestamp) => formatEpochDay(getLocalDay(timestamp, timeZone), language));
+  const [firstDate, secondDate] = timestamps.map((timestamp) =>
+    formatEpochDay(getLocalDay(timestamp, timeZone), language),
+  );
   return secondDate
     ? t('memories.reminders.scheduledTwice', { firstDate, secondDate, time })
     : t('memories.reminders.scheduledOnce', { date: firstDate, time });
 }
 
 /** "In 41 days · Lunar 1/15 · Every year" */
-function describeOccurrence({ memory, daysUntil }: DateOccurrence, language: LanguageCode, t: TFunction): string {
+function describeOccurrence(
+  { memory, daysUntil }: DateOccurrence,
+  language: LanguageCode,
+  t: TFunction,
+): string {
   return [
     formatCountdown(daysUntil, t),
     memory.date.calendar !== 'solar' && formatMemoryDate(memory.date, language),

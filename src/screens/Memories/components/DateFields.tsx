@@ -15,7 +15,12 @@ import { useNextOccurrence } from '../hooks/useNextOccurrence';
 import { OCCASION_STYLES } from './occasionStyles';
 
 const NUMBER_FIELDS = ['month', 'day', 'year'] as const;
-const FULL_DATE: Intl.DateTimeFormatOptions = { weekday: 'short', year: 'numeric', month: 'long', day: 'numeric' };
+const FULL_DATE: Intl.DateTimeFormatOptions = {
+  weekday: 'short',
+  year: 'numeric',
+  month: 'long',
+  day: 'numeric',
+};
 
 interface DateFieldsProps {
   form: MemoryForm;
@@ -32,7 +37,11 @@ export function DateFields({ form, showsErrors, onChange }: DateFieldsProps) {
 
   function renderToggle(label: string, name: 'recurring' | 'isLeapMonth') {
     const toggle = (
-      <Toggle accessibilityLabel={label} value={form[name]} onValueChange={(value) => onChange({ [name]: value })} />
+      <Toggle
+        accessibilityLabel={label}
+        value={form[name]}
+        onValueChange={(value) => onChange({ [name]: value })}
+      />
     );
     return <ListRow variant="plain" title={label} control={toggle} />;
   }

@@ -17,7 +17,13 @@ export function FactRow({ memory: { text, source, createdAt }, onPress }: FactRo
   const language = useSurroundingLanguage();
   if (source === 'manual') {
     return (
-      <ListRow title={text} subtitle={t('memories.addedByYou')} icon="person" iconColor={colors.blue} onPress={onPress} />
+      <ListRow
+        title={text}
+        subtitle={t('memories.addedByYou')}
+        icon="person"
+        iconColor={colors.blue}
+        onPress={onPress}
+      />
     );
   }
   const subtitle = isToday(createdAt)

@@ -49,7 +49,10 @@ export function MemoryEditorSheet({ isVisible, memory, onClose }: MemoryEditorSh
     onClose();
     showToast({
       message: t('memories.deleted'),
-      action: { label: t('common.undo'), onPress: () => restoreMemory(deletedMemory).catch(ignoreShownFailure) },
+      action: {
+        label: t('common.undo'),
+        onPress: () => restoreMemory(deletedMemory).catch(ignoreShownFailure),
+      },
     });
   }
 

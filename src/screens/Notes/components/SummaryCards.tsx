@@ -19,7 +19,10 @@ interface SummaryProps {
   conversation: Conversation;
 }
 
-export function SummaryCards({ conversation, utterances }: SummaryProps & { utterances: readonly Utterance[] }) {
+export function SummaryCards({
+  conversation,
+  utterances,
+}: SummaryProps & { utterances: readonly Utterance[] }) {
   const { t } = useTranslation();
   const language = useSurroundingLanguage();
   const { actionItems, summaryLanguage, summaryState } = conversation;
