@@ -20,7 +20,7 @@ const linkingOptions = { ...linking, getInitialURL: pendingLink.take };
 const documentTitle = { formatter: () => 'Maju' };
 
 useSessionStore.subscribe((session, previous) => {
-  if (previous.userId !== null && session.userId === null) {
+  if (previous.userId !== null && session.userId !== previous.userId) {
     pendingLink.clear();
   }
 });

@@ -46,6 +46,8 @@ const NoteScreen = lazyScreen(() => import('../screens/Notes/NoteScreen'), 'Note
 const MemoriesScreen = lazyScreen(() => import('../screens/Memories/MemoriesScreen'), 'MemoriesScreen', {
   isPrefetched: true,
 });
+const LinkEmailScreen = lazyScreen(() => import('../screens/Settings/LinkEmailScreen'), 'LinkEmailScreen');
+const LicensesScreen = lazyScreen(() => import('../screens/Settings/LicensesScreen'), 'LicensesScreen');
 
 const Stack = createStackNavigator<RootStackParamList>();
 
@@ -71,6 +73,8 @@ export function RootNavigator() {
       <Stack.Screen name="Dialect" component={DialectScreen} />
       <Stack.Screen name="Note" component={NoteScreen} getId={({ params }) => params.conversationId} />
       <Stack.Screen name="Memories" component={MemoriesScreen} />
+      <Stack.Screen name="LinkEmail" component={LinkEmailScreen} />
+      <Stack.Screen name="Licenses" component={LicensesScreen} />
     </Stack.Navigator>
   );
 }

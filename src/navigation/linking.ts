@@ -36,6 +36,8 @@ export const linking: LinkingOptions<RootStackParamList> = {
       ImportTerms: 'glossaries/:glossaryId/import',
       Dialects: 'dialects',
       Dialect: 'dialects/:dialect',
+      LinkEmail: 'settings/email',
+      Licenses: 'settings/licenses',
     },
   },
 };

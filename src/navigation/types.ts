@@ -29,6 +29,8 @@ export type RootStackParamList = {
   ImportTerms: { glossaryId: string };
   Dialects: undefined;
   Dialect: { dialect: string };
+  LinkEmail: undefined;
+  Licenses: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = StackScreenProps<

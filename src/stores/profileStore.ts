@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
 import { getMe, updateMe } from '../api/generated';
-import { subscribeToReconnection } from './connectivityStore';
 import { createPersistedStore } from './createPersistedStore';
 import { usePreferencesStore } from './preferencesStore';
 import { getCurrentUserId } from './userStores';
@@ -9,7 +8,7 @@ import { getCurrentUserId } from './userStores';
 const profileSchema = z.object({
   isGuest: z.boolean(),
   plan: z.enum(['free', 'plus']),
-  email: z.string().nullable().default(null),
+  email: z.string().nullable(),
 });
 
 export type Profile = z.infer<typeof profileSchema>;
@@ -50,4 +49,3 @@ useProfileStore.subscribe((state, previous) => {
   }
 });
 usePreferencesStore.subscribe(() => void refreshProfile());
-subscribeToReconnection(() => void refreshProfile());

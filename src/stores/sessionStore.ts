@@ -44,19 +44,23 @@ export async function startSession(
   resetUserStores();
   await saveCredentials(credentials);
   await loadUserStores(userId);
-  if (previous && previous.userId !== userId) {
-    if (previous.transferReason) {
-      await transferUserData({
-        sourceUserId: previous.userId,
-        targetUserId: userId,
-        reason: previous.transferReason,
-      });
+  try {
+    if (previous && previous.userId !== userId) {
+      if (previous.transferReason) {
+        await transferUserData({
+          sourceUserId: previous.userId,
+          targetUserId: userId,
+          reason: previous.transferReason,
+        });
+      }
+      await wipeUserData(previous.userId);
     }
-    await wipeUserData(previous.userId);
+  } finally {
+    // The credentials have changed even if the transfer failed; the previous data then stays stored.
+    // A failed write is shown through `writeFailures`, and the session works without this record.
+    await storedDataOwner.write(DEVICE_OWNER, userId).catch(() => undefined);
+    useSessionStore.setState({ userId, previousUserId: null });
   }
-  // The failure is shown through `writeFailures`, and the session works without this record.
-  await storedDataOwner.write(DEVICE_OWNER, userId).catch(() => undefined);
-  useSessionStore.setState({ userId, previousUserId: null });
 }
 
 export async function startGuestSession({ copyPreviousData = false } = {}): Promise<void> {

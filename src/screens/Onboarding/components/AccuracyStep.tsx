@@ -12,10 +12,10 @@ import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { Toggle } from '../../../components/Toggle';
 import { colors } from '../../../constants/theme';
+import { useAction } from '../../../hooks/useAction';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import { useConnectivityStore } from '../../../stores/connectivityStore';
-import { useSessionStore } from '../../../stores/sessionStore';
-import { useGuestSignUp } from '../hooks/useGuestSignUp';
+import { startGuestSession, useSessionStore } from '../../../stores/sessionStore';
 import { styles } from '../styles/OnboardingScreen.styles';
 
 export function AccuracyStep({ onBack }: { onBack: () => void }) {
@@ -23,7 +23,7 @@ export function AccuracyStep({ onBack }: { onBack: () => void }) {
   const isOnline = useConnectivityStore((state) => state.isOnline);
   const hasPreviousData = useSessionStore((state) => state.previousUserId !== null);
   const [copyPreviousData, setCopyPreviousData] = useState(true);
-  const { signUp, isPending, error } = useGuestSignUp();
+  const { runAction, isPending, error } = useAction();
 
   const footer = (
     <>
@@ -44,7 +44,7 @@ export function AccuracyStep({ onBack }: { onBack: () => void }) {
       {isOnline && error !== null && <Banner tone="error" message={getErrorMessage(error, t)} />}
       <Button
         label={t('onboarding.accept')}
-        onPress={() => signUp(copyPreviousData)}
+        onPress={() => runAction(() => startGuestSession({ copyPreviousData }))}
         isLoading={isPending}
         isDisabled={!isOnline}
       />
