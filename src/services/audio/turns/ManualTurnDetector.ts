@@ -1,5 +1,6 @@
 import { toFrameCount } from '../pcm';
 import type { TurnEvent } from '../types';
+import { FadeDetector } from './FadeDetector';
 import { OpenTurn } from './OpenTurn';
 
 const SPEECH_PROBABILITY = 0.5;
@@ -9,6 +10,7 @@ const PAUSE_FRAME_COUNT = toFrameCount(160);
 
 /** Tap-to-talk: the user starts and ends the turn, and pauses only trigger speculation. */
 export class ManualTurnDetector {
+  private readonly fadeDetector = new FadeDetector();
   private turn: OpenTurn | null = null;
   private silentFrameCount = 0;
   private hasSpeech = false;
@@ -24,7 +26,8 @@ export class ManualTurnDetector {
   /** A frame without a `probability` is always sent. */
   pushFrame(frame: Int16Array, probability: number | null): void {
     const turn = this.openTurn();
-    const isSilent = probability !== null && probability < RESUME_PROBABILITY;
+    const isSilent =
+      probability !== null && this.fadeDetector.adjustProbability(frame, probability) < RESUME_PROBABILITY;
     this.silentFrameCount = isSilent ? this.silentFrameCount + 1 : 0;
     this.hasSpeech ||= probability !== null && probability >= SPEECH_PROBABILITY;
 

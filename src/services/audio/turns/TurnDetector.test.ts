@@ -38,6 +38,23 @@ test('a pause is signalled 160 ms after the speech', () => {
   expect(log.getTypes()).toEqual(['start', 'pause']);
 });
 
+test('a faded voice is a pause although the model still reports speech', () => {
+  const { log, speak } = createDetectorInQuietRoom();
+  speak(1024, -15);
+  speak(160, -45);
+  expect(log.getTypes()).toEqual(['start', 'pause']);
+});
+
+test('speech that continues softly resumes the turn and loses no audio', () => {
+  const { log, speak, wait } = createDetectorInQuietRoom();
+  speak(1024, -15);
+  speak(1024, -45);
+  wait(1300);
+
+  const [{ startSample, samples }] = log.getCommits();
+  expect(toDurationMs(startSample + samples.length)).toBeGreaterThan(LEADING_SILENCE_MS + 2048);
+});
+
 test('a turn includes the audio before its onset', () => {
   const { log, speak, wait } = createDetectorInQuietRoom();
   speak(1000);

@@ -1,5 +1,6 @@
 import { FRAME_SAMPLE_COUNT, toFrameCount } from '../pcm';
 import type { CommitReason, TurnEvent } from '../types';
+import { FadeDetector } from './FadeDetector';
 import { OpenTurn } from './OpenTurn';
 import { type FrameClass, SpeechGate } from './SpeechGate';
 
@@ -14,6 +15,7 @@ const SILENT_FRAME = new Int16Array(FRAME_SAMPLE_COUNT);
 
 /** Hands-free: finds turns in a stream of scored frames. Time is the frame count, not a clock. */
 export class TurnDetector {
+  private readonly fadeDetector = new FadeDetector();
   private readonly gate = new SpeechGate();
   private turn: OpenTurn | null = null;
   private preRollFrames: Int16Array[] = [];
@@ -24,7 +26,10 @@ export class TurnDetector {
   constructor(private readonly onEvent: (event: TurnEvent) => void) {}
 
   pushFrame(frame: Int16Array, probability: number): void {
-    this.advance(frame, this.gate.classifyFrame(frame, probability));
+    this.advance(
+      frame,
+      this.gate.classifyFrame(frame, this.fadeDetector.adjustProbability(frame, probability)),
+    );
   }
 
   /** Takes the position of a frame that may contain the app's own playback. */
