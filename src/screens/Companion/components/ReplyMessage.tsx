@@ -37,7 +37,7 @@ export function StreamingReply() {
   const { t } = useTranslation();
   const text = useChatStore((state) => state.replyText);
   return (
-    <Bubble>
+    <Bubble testID="streaming-reply">
       {text === '' ? <TypingDots accessibilityLabel={t('companion.typing')} /> : <AppText>{text}</AppText>}
     </Bubble>
   );
