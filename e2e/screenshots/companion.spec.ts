@@ -73,7 +73,7 @@ test('companion in Korean with long text', async ({ createPerson }) => {
   const person = await createPerson({ language: 'ko', path: '/companion' });
   await sendChatMessage(
     person,
-    '오늘은 조선소에서 용접 시험을 봤는데 생각보다 어려워서 걱정이에요. '.repeat(5),
+    '조선소에서 새 용접 기술을 배우는데 생각보다 어려워서 걱정이에요. '.repeat(5),
   );
   await sendChatMessage(person, '시어머니 생신은 음력 1월 15일이에요');
   await expect(getButton(person.page, person.t('common.undo'))).toBeVisible();

@@ -5,7 +5,7 @@ import { create } from 'zustand';
 import { getErrorCode, isRetryableError } from '../api/ApiError';
 import { listCompanionMessages, type CompanionMessageResponse } from '../api/generated';
 import { getErrorMessage } from '../i18n/errorMessages';
-import { getLanguage } from '../i18n/i18n';
+import { getLanguage, i18n } from '../i18n/i18n';
 import {
   cacheMessages,
   readStoredChat,
@@ -130,20 +130,27 @@ export function setDraftImage(draftImage: string | null): void {
   useChatStore.setState({ draftImage });
 }
 
-export async function sendDraft(): Promise<void> {
+/** `image` is a JPEG in base64. The message is stored on the device first, so that a failure loses nothing. */
+export async function sendMessage(text: string, image: string | null = null): Promise<void> {
   const userId = getCurrentUserId();
-  const { draftText, draftImage, outgoingMessages, activeMessageId } = useChatStore.getState();
-  if (userId === null || activeMessageId !== null) return;
-  const message: OutgoingMessage = {
+  if (userId === null) return;
+  const message = {
     id: randomUUID(),
-    text: draftText.trim(),
-    image: draftImage,
+    text,
+    image,
     language: getLanguage(),
     createdAt: new Date().toISOString(),
   };
   storeOutgoingMessage(userId, message);
-  updateChat(userId, { outgoingMessages: [...outgoingMessages, message], draftText: '', draftImage: null });
+  updateChat(userId, { outgoingMessages: [...useChatStore.getState().outgoingMessages, message] });
   await requestReply(userId, message);
+}
+
+export async function sendDraft(): Promise<void> {
+  const { draftText, draftImage, activeMessageId } = useChatStore.getState();
+  if (activeMessageId !== null) return;
+  useChatStore.setState({ draftText: '', draftImage: null });
+  await sendMessage(draftText.trim(), draftImage);
 }
 
 /** Sends an unanswered message again under the same id, which the server stores and answers once. */
@@ -156,14 +163,14 @@ export async function retryMessage(messageId: string): Promise<void> {
 }
 
 async function requestReply(userId: string, message: OutgoingMessage): Promise<void> {
-  const { id, text, image, language } = message;
+  const { id, text, image } = message;
   updateChat(userId, { activeMessageId: id, replyText: '' });
   try {
     const now = new Date();
     const localDate = formatISO(now, { representation: 'date' });
     const lunarOccurrences = await getLunarOccurrences(await loadRecords('memories'), now);
     const exchange = await streamReply(
-      { id, text, image, language, localDate, lunarOccurrences },
+      { id, text, image, language: getLanguage(), localDate, lunarOccurrences },
       (replyText) => updateChat(userId, { replyText }),
     );
     if (userId !== getCurrentUserId()) return;
@@ -174,8 +181,14 @@ async function requestReply(userId: string, message: OutgoingMessage): Promise<v
   } catch (error) {
     if (userId !== getCurrentUserId()) return;
     updateChat(userId, { activeMessageId: null });
-    if (!isRetryableError(error)) returnToDraft(userId, message);
-    showToast({ message: getErrorMessage(error), tone: 'error' });
+    const isRefused = !isRetryableError(error);
+    if (isRefused) returnToDraft(userId, message);
+    // For any other failure, the message's own retry button says enough.
+    if (isRefused || getErrorCode(error) === 'rate_limited') {
+      showToast({ message: getErrorMessage(error), tone: 'error' });
+    } else {
+      announce(i18n.t('companion.notAnswered'));
+    }
   }
 }
 
@@ -193,8 +206,9 @@ function returnToDraft(userId: string, message: OutgoingMessage): void {
 registerUserStore({
   async load(userId) {
     const storedChat = await readStoredChat(userId);
-    if (!useChatStore.getState().hasLoaded) updateChat(userId, storedChat);
-    else updateChat(userId, { outgoingMessages: storedChat.outgoingMessages });
+    const { hasLoaded, messages } = useChatStore.getState();
+    // The server's answer can arrive before the device's copy, and is newer.
+    updateChat(userId, hasLoaded ? { ...storedChat, messages } : storedChat);
   },
   reset: () => useChatStore.setState(INITIAL_STATE, true),
 });

@@ -45,8 +45,14 @@ function getSongs(): SongResponse[] {
   return useSongsStore.getState().songs ?? [];
 }
 
+function countReadySongs(songs: SongResponse[]): number {
+  return songs.filter(({ state }) => state === 'ready').length;
+}
+
 function setSongs(userId: string | null, songs: SongResponse[]): void {
   if (userId !== getCurrentUserId()) return;
+  // The server posts each finished song to the chat.
+  if (countReadySongs(songs) > countReadySongs(getSongs())) void refreshMessages();
   useSongsStore.setState({ songs, loadErrorCode: null });
   clearTimeout(pollTimer);
   if (songs.some(({ state }) => state === 'pending')) {
@@ -64,8 +70,6 @@ async function pollPendingSongs(): Promise<void> {
     try {
       const { data: song } = await getSong({ path: { song_id: id } });
       setSongs(userId, replaceSong(getSongs(), song));
-      // The server has posted the finished song to the chat.
-      if (song.state === 'ready') void refreshMessages();
     } catch (error) {
       const wasDeleted = getErrorCode(error) === 'not_found';
       setSongs(userId, wasDeleted ? getSongs().filter((song) => song.id !== id) : getSongs());

@@ -3,6 +3,7 @@
 from collections.abc import AsyncIterator
 from contextlib import aclosing
 
+from maju.accounts.models import User
 from maju.companion.instructions import load_instructions
 from maju.companion.memory_selection import load_memory_summaries
 from maju.companion.messages import describe_message, find_reply, load_recent_exchanges, save_reply
@@ -24,13 +25,13 @@ RECALL_COVERAGE = 0.6
 
 
 async def generate_reply(
-    context: AppContext, message: CompanionMessage, body: CompanionMessageCreate
+    context: AppContext, user: User, message: CompanionMessage, body: CompanionMessageCreate
 ) -> AsyncIterator[ReplyDelta | CompanionExchange]:
     """Yield the reply's deltas, then the stored exchange. An answered message yields only the exchange."""
     async with context.database() as session:
         reply = await find_reply(session, message.id)
     if reply is None:
-        prompt = await _load_prompt(context, message, body)
+        prompt = await _load_prompt(context, user, message, body)
         text = ""
         with measure_stage("companion"):
             async with aclosing(context.engines.companion.stream_reply(prompt.messages)) as deltas:
@@ -50,11 +51,11 @@ async def generate_reply(
 
 
 async def _load_prompt(
-    context: AppContext, message: CompanionMessage, body: CompanionMessageCreate
+    context: AppContext, user: User, message: CompanionMessage, body: CompanionMessageCreate
 ) -> Prompt:
     async with context.database() as session:
-        memories = await load_memory_summaries(session, message.user_id)
-        exchanges = await load_recent_exchanges(session, message.user_id)
+        memories = await load_memory_summaries(session, user.id)
+        exchanges = await load_recent_exchanges(session, user.id)
     recent_messages = [message, *(earlier for earlier, _ in exchanges[:PHOTO_FOLLOW_UP_COUNT])]
     photo_message = next((recent for recent in recent_messages if recent.image_file_id), None)
 
@@ -68,9 +69,9 @@ async def _load_prompt(
 
     source = PromptInput(
         message=await convert_user_message(message),
-        language=message.language,
+        language=body.language or user.ui_language,
         today=body.local_date or get_current_time().date(),
-        instructions=await load_instructions(context, message.user_id),
+        instructions=await load_instructions(context, user.id),
         memories=memories,
         lunar_occurrences=body.lunar_occurrences,
         exchanges=[

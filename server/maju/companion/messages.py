@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from maju.accounts.models import User
+from maju.companion.message_language import infer_language
 from maju.companion.models import CompanionMessage, MemoryMention
 from maju.companion.photos import MAX_PHOTO_BYTES, InvalidPhotoError, sanitize_photo
 from maju.companion.schemas import CompanionMessageCreate, CompanionMessagePage, CompanionMessageResponse
@@ -79,7 +80,11 @@ async def save_reply(
         if existing_reply := await find_reply(session, message.id):
             return existing_reply
         reply = CompanionMessage(
-            user_id=message.user_id, role="ai", text=text, language=message.language, reply_to_id=message.id
+            user_id=message.user_id,
+            role="ai",
+            text=text,
+            language=infer_language(text, message.language),
+            reply_to_id=message.id,
         )
         session.add(reply)
         for memory_id in recalled_memory_ids:
@@ -119,7 +124,7 @@ async def _insert_user_message(
                 user_id=user.id,
                 role="user",
                 text=body.text,
-                language=body.language or user.ui_language,
+                language=infer_language(body.text, body.language or user.ui_language),
                 local_date=body.local_date or get_current_time().date(),
                 image_file_id=image_file_id,
                 needs_extraction=bool(body.text),

@@ -9,6 +9,7 @@ import regex
 MAX_QUERY_TERM_COUNT = 64
 STEM_LENGTH = 5
 
+SEPARATOR_PATTERN = regex.compile(r"[\p{P}\n]")
 RUN_PATTERN = regex.compile(
     r"(?P<hangul>\p{Hangul}+)"
     r"|(?P<ideographic>[\p{Han}\p{Hiragana}\p{Katakana}ー]+)"
@@ -60,7 +61,8 @@ def strip_formatting(text: str) -> str:
 
 
 def _fold_text(text: str) -> str:
-    return " " + unicodedata.normalize("NFC", text).casefold()
+    """Every word of the result follows a space."""
+    return " " + SEPARATOR_PATTERN.sub(" ", unicodedata.normalize("NFC", text).casefold())
 
 
 def _split_ngrams(run: str, length: int) -> list[str]:

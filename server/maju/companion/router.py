@@ -53,7 +53,7 @@ async def send_companion_message(
 ) -> ReplyDelta | CompanionExchange | EventSourceResponse:
     """Return the exchange. With `Accept: text/event-stream`, stream ReplyEvent objects instead."""
     message = await messages.save_user_message(context, user, body)
-    events = chat.generate_reply(context, message, body)
+    events = chat.generate_reply(context, user, message, body)
     if EventSourceResponse.media_type in accept:
         return EventSourceResponse(_encode_events(events), headers=STREAM_HEADERS)
     return [event async for event in events][-1]

@@ -104,6 +104,7 @@ def _build_extraction_messages(
         {
             "index": index,
             "localDate": f"{statement.local_date:%A %Y-%m-%d}",
+            "language": statement.language,
             "text": truncate_text(statement.text, token_budget // 2),
         }
         for index, statement in enumerate(statements)

@@ -16,13 +16,13 @@ class GameStateError(ApiError):
         super().__init__(409, "game_changed", message)
 
 
-async def find_game(context: AppContext, game_type: type[GameType], user_id: UUID) -> GameType | None:
+async def _find_game(context: AppContext, game_type: type[GameType], user_id: UUID) -> GameType | None:
     async with context.database() as session:
         return await session.get(game_type, user_id)
 
 
 async def load_game(context: AppContext, game_type: type[GameType], user_id: UUID) -> GameType:
-    game = await find_game(context, game_type, user_id)
+    game = await _find_game(context, game_type, user_id)
     if game is None:
         raise NotFoundError("game")
     return game
@@ -30,7 +30,7 @@ async def load_game(context: AppContext, game_type: type[GameType], user_id: UUI
 
 async def find_or_create_game(context: AppContext, game_type: type[GameType], user_id: UUID) -> GameType:
     """A created game is not stored until save_game."""
-    return await find_game(context, game_type, user_id) or game_type(
+    return await _find_game(context, game_type, user_id) or game_type(
         user_id=user_id, best_score=0, revision=0
     )
 

@@ -4,7 +4,7 @@ from maju.accounts.dependencies import CurrentUser
 from maju.context import Context
 from maju.games import riddles, word_chain
 from maju.games.models import RiddleGame, WordChainGame
-from maju.games.persistence import find_game
+from maju.games.persistence import load_game
 from maju.games.schemas import GameEntry, GameStart, RiddleResponse, WordChainResponse
 from maju.limits.dependencies import ENGINE_CALLS, SMALL_BODY_SIZE, WRITES, limit_rate
 
@@ -12,9 +12,9 @@ router = APIRouter(prefix="/companion", tags=["games"], max_body_size=SMALL_BODY
 
 
 @router.get("/word-chain")
-async def get_word_chain(context: Context, user: CurrentUser) -> WordChainResponse | None:
-    game = await find_game(context, WordChainGame, user.id)
-    return word_chain.describe_game(game) if game else None
+async def get_word_chain(context: Context, user: CurrentUser) -> WordChainResponse:
+    game = await load_game(context, WordChainGame, user.id)
+    return word_chain.describe_game(game)
 
 
 @router.post("/word-chain", dependencies=[limit_rate(ENGINE_CALLS)])
@@ -38,9 +38,9 @@ async def give_up_word_chain(context: Context, user: CurrentUser) -> WordChainRe
 
 
 @router.get("/riddles")
-async def get_riddle(context: Context, user: CurrentUser) -> RiddleResponse | None:
-    game = await find_game(context, RiddleGame, user.id)
-    return riddles.describe_game(game) if game else None
+async def get_riddle(context: Context, user: CurrentUser) -> RiddleResponse:
+    game = await load_game(context, RiddleGame, user.id)
+    return riddles.describe_game(game)
 
 
 @router.post("/riddles", dependencies=[limit_rate(ENGINE_CALLS)])

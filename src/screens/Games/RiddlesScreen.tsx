@@ -28,6 +28,9 @@ import { GameLog } from './components/GameLog';
 import { GameResult } from './components/GameResult';
 import { RiddleCard } from './components/RiddleCard';
 import { ScoreBoard } from './components/ScoreBoard';
+import { createGameLoader } from './createGameLoader';
+
+const loadGame = createGameLoader(getRiddle);
 
 const SHOWN_GUESS_COUNT = 4;
 
@@ -37,7 +40,7 @@ function isFinished(game: RiddleResponse): boolean {
 
 export function RiddlesScreen({ navigation }: RootScreenProps<'Riddles'>) {
   const { t } = useTranslation();
-  const { value: game, loadErrorCode, reload, isSubmitting, submit } = useServerValue(getRiddle);
+  const { value: game, loadErrorCode, reload, isSubmitting, submit } = useServerValue(loadGame);
   const [isIntroRequested, setIsIntroRequested] = useState(false);
   const header = (
     <ScreenHeader

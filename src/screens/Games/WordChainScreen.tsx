@@ -26,6 +26,9 @@ import { GameLog } from './components/GameLog';
 import { GameResult } from './components/GameResult';
 import { NextWordCard } from './components/NextWordCard';
 import { ScoreBoard } from './components/ScoreBoard';
+import { createGameLoader } from './createGameLoader';
+
+const loadGame = createGameLoader(getWordChain);
 
 function getRuleKey(language: LanguageCode) {
   if (language === 'ko') return 'games.wordChain.ruleKo';
@@ -34,7 +37,7 @@ function getRuleKey(language: LanguageCode) {
 
 export function WordChainScreen({ navigation }: RootScreenProps<'WordChain'>) {
   const { t } = useTranslation();
-  const { value: game, loadErrorCode, reload, isSubmitting, submit } = useServerValue(getWordChain);
+  const { value: game, loadErrorCode, reload, isSubmitting, submit } = useServerValue(loadGame);
   const [isIntroRequested, setIsIntroRequested] = useState(false);
   const header = (
     <ScreenHeader

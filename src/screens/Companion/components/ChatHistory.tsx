@@ -78,7 +78,6 @@ export function ChatHistory() {
       }
       keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
-      testID="chat-history"
     />
   );
 }

@@ -5,18 +5,13 @@ import { AppText } from '../../../components/AppText';
 import { ListRow } from '../../../components/ListRow';
 import { Orb } from '../../../components/Orb';
 import { colors, radii, spacing, withOpacity } from '../../../constants/theme';
-import { sendDraft, setDraftText } from '../../../stores/chatStore';
+import { sendMessage } from '../../../stores/chatStore';
 
 const STARTERS = [
   { name: 'day', icon: 'sunny', color: colors.amber },
   { name: 'date', icon: 'gift', color: colors.pink },
   { name: 'practice', icon: 'chatbubbles', color: colors.blue },
 ] as const;
-
-function sendStarter(text: string): void {
-  setDraftText(text);
-  void sendDraft();
-}
 
 export function ChatWelcome() {
   const { t } = useTranslation();
@@ -38,7 +33,7 @@ export function ChatWelcome() {
           icon={icon}
           iconColor={color}
           trailing={null}
-          onPress={() => sendStarter(t(`companion.welcome.${name}`))}
+          onPress={() => sendMessage(t(`companion.welcome.${name}`))}
         />
       ))}
     </ScrollView>
