@@ -17,7 +17,9 @@ test('a practice round marks the differing parts and keeps the progress', async 
   await expect(page.getByText('1 of 16 practised')).toBeVisible();
 });
 
-test('a phrase plays at normal and slow speed, in a voice that is labeled synthetic', async ({ createPerson }) => {
+test('a phrase plays at normal and slow speed, in a voice that is labeled synthetic', async ({
+  createPerson,
+}) => {
   const { page } = await createPerson({ language: 'en', path: null });
   const getClipCount = await observePlayback(page);
   await page.goto('/dialects/kansai');

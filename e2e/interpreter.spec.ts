@@ -1,7 +1,14 @@
 import type { Page, WebSocketRoute } from '@playwright/test';
 
 import { expect, type Person, test } from './support/fixtures';
-import { chooseFacingLanguage, type Half, observePlayback, observeUpload, openConversation, scriptTranscripts } from './support/interpreter';
+import {
+  chooseFacingLanguage,
+  type Half,
+  observePlayback,
+  observeUpload,
+  openConversation,
+  scriptTranscripts,
+} from './support/interpreter';
 
 const KOREAN_TEXT = '3번 블록 용접부터 확인해 주세요.';
 const ENGLISH_TEXT = 'Where should we start today?';
@@ -25,30 +32,38 @@ function getToolbarButton(page: Page, name: string) {
   return page.getByRole('button', { name, exact: true });
 }
 
-test('Korean speech appears in English on the rotated half and is spoken', { tag: '@acceptance-02' }, async ({ createPerson }) => {
-  const person = await createPerson({ language: 'ko', path: null, microphone: 'ko' });
-  await scriptTranscripts(person.api, [{ text: KOREAN_TEXT, language: 'ko' }]);
-  const { own, facing, speak, getClipCount } = await openKoreanConversation(person);
+test(
+  'Korean speech appears in English on the rotated half and is spoken',
+  { tag: '@acceptance-02' },
+  async ({ createPerson }) => {
+    const person = await createPerson({ language: 'ko', path: null, microphone: 'ko' });
+    await scriptTranscripts(person.api, [{ text: KOREAN_TEXT, language: 'ko' }]);
+    const { own, facing, speak, getClipCount } = await openKoreanConversation(person);
 
-  await speak(own);
+    await speak(own);
 
-  await expect(facing.getText(`[en] ${KOREAN_TEXT}`)).toBeVisible();
-  await expect(facing.root).toHaveCSS('transform', ROTATED_TRANSFORM);
-  await expect.poll(getClipCount).toBe(1);
-});
+    await expect(facing.getText(`[en] ${KOREAN_TEXT}`)).toBeVisible();
+    await expect(facing.root).toHaveCSS('transform', ROTATED_TRANSFORM);
+    await expect.poll(getClipCount).toBe(1);
+  },
+);
 
-test('a denied microphone is explained and records nothing', { tag: '@acceptance-03' }, async ({ createPerson }) => {
-  const person = await createPerson({ language: 'ko', path: null, microphone: 'denied' });
-  const { own, facing } = await openKoreanConversation(person);
+test(
+  'a denied microphone is explained and records nothing',
+  { tag: '@acceptance-03' },
+  async ({ createPerson }) => {
+    const person = await createPerson({ language: 'ko', path: null, microphone: 'denied' });
+    const { own, facing } = await openKoreanConversation(person);
 
-  await own.getButton(own.t('interpreter.controls.speak')).click();
+    await own.getButton(own.t('interpreter.controls.speak')).click();
 
-  for (const half of [own, facing]) {
-    await expect(half.getText(half.t('components.permission.microphone.title'))).toBeVisible();
-    await expect(half.root.getByText(half.t('components.permission.browserSteps'))).toBeVisible();
-  }
-  await expect(own.getButton(own.t('interpreter.controls.finish'))).toHaveCount(0);
-});
+    for (const half of [own, facing]) {
+      await expect(half.getText(half.t('components.permission.microphone.title'))).toBeVisible();
+      await expect(half.root.getByText(half.t('components.permission.browserSteps'))).toBeVisible();
+    }
+    await expect(own.getButton(own.t('interpreter.controls.finish'))).toHaveCount(0);
+  },
+);
 
 test('recording works once the microphone is allowed, without a reload', async ({ createPerson }) => {
   const person = await createPerson({ language: 'ko', path: null, microphone: 'denied' });
@@ -78,7 +93,12 @@ test('holding the button records until it is released', async ({ createPerson })
 });
 
 test('hands-free interprets several turns with no taps', async ({ createPerson }) => {
-  const person = await createPerson({ language: 'ko', path: null, microphone: 'ko', isMicrophoneLooped: true });
+  const person = await createPerson({
+    language: 'ko',
+    path: null,
+    microphone: 'ko',
+    isMicrophoneLooped: true,
+  });
   await scriptTranscripts(person.api, [
     { text: KOREAN_TEXT, language: 'ko' },
     { text: ENGLISH_TEXT, language: 'en' },
@@ -144,7 +164,9 @@ test('both halves say when there is no connection', async ({ createPerson }) => 
   await expect(facing.getButton('Speak')).toBeDisabled();
 });
 
-test('the facing person types, corrects and checks a turn in their own language', async ({ createPerson }) => {
+test('the facing person types, corrects and checks a turn in their own language', async ({
+  createPerson,
+}) => {
   const person = await createPerson({ language: 'ko', path: null });
   const { own, facing } = await openKoreanConversation(person);
 
@@ -157,7 +179,9 @@ test('the facing person types, corrects and checks a turn in their own language'
   await expect(facing.getText(`[en] [ko] ${ENGLISH_TEXT}`)).toBeAttached();
 });
 
-test("earphone mode in a browser shows the wearer's words instead of speaking them", async ({ createPerson }) => {
+test("earphone mode in a browser shows the wearer's words instead of speaking them", async ({
+  createPerson,
+}) => {
   const person = await createPerson({ language: 'ko', path: null });
   const { own, facing, getClipCount } = await openKoreanConversation(person);
   await getToolbarButton(person.page, person.t('interpreter.controls.earphones')).click();

@@ -15,7 +15,10 @@ test('dialect practice', async ({ createPerson }) => {
   await expect(page.getByText(t('dialects.closeness.close'))).toBeVisible();
   await captureScene(page, 'dialect-result');
 
-  await page.getByRole('button', { name: t('common.back') }).last().click();
+  await page
+    .getByRole('button', { name: t('common.back') })
+    .last()
+    .click();
   await expect(page.getByText(t('dialects.syntheticVoice'))).toHaveCount(0);
   await captureScene(page, 'dialects');
 });

@@ -1,6 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import type { InterpreterClientMessage, InterpreterServerMessage, TextMessage } from '../../src/api/generated';
+import type {
+  InterpreterClientMessage,
+  InterpreterServerMessage,
+  TextMessage,
+} from '../../src/api/generated';
 import { expect, test } from '../support/fixtures';
 import { chooseFacingLanguage, openConversation } from '../support/interpreter';
 import { captureScene } from '../support/scenes';
@@ -21,24 +25,37 @@ const TRANSLATIONS: Record<string, string> = {
   '3번 블록 용접부터 확인해 주세요.': 'Check the welding on block three first.',
   'Please wear your safety helmet here.': 'Ở đây xin hãy đội mũ bảo hộ.',
   [MISMATCHED_TEXT]: '철판을 50mm로 잘라 주세요.',
-  [LONG_TEXT]: '탱크에 들어가기 전에 산소 농도를 두 번 측정하고, 두 수치를 허가서에 적고, 한 사람은 무전기를 들고 계속 밖에 있도록 하세요.',
+  [LONG_TEXT]:
+    '탱크에 들어가기 전에 산소 농도를 두 번 측정하고, 두 수치를 허가서에 적고, 한 사람은 무전기를 들고 계속 밖에 있도록 하세요.',
   'The meeting is in room 12.': 'الاجتماع في الغرفة 12.',
   'Plate B-12 is 3.5 mm thick.': 'پلیٹ B-12 کی موٹائی 3.5 mm ہے۔',
   'Please wear your safety helmet.': 'ကျေးဇူးပြု၍ ဘေးကင်းရေး ဦးထုပ် ဆောင်းပါ။',
 };
 
 function findTermRanges(text: string) {
-  return [...text.matchAll(TERM_PATTERN)].map(({ index, 0: term }) => ({ start: index, end: index + term.length }));
+  return [...text.matchAll(TERM_PATTERN)].map(({ index, 0: term }) => ({
+    start: index,
+    end: index + term.length,
+  }));
 }
 
 function createResults({ turnId, text, source, target }: TextMessage): InterpreterServerMessage[] {
   const run = { turnId, run: 0 };
   const translation = TRANSLATIONS[text];
   if (text === PENDING_TEXT) return [];
-  if (text === FAILING_TEXT) return [{ ...run, type: 'failed', stage: 'translation', code: 'engine_unavailable' }];
+  if (text === FAILING_TEXT)
+    return [{ ...run, type: 'failed', stage: 'translation', code: 'engine_unavailable' }];
   return [
     { ...run, type: 'transcript', text, source, target, sentenceCount: 1, termRanges: findTermRanges(text) },
-    { ...run, type: 'sentence', index: 0, separator: '', text: translation, termRanges: findTermRanges(translation), hasNumberMismatch: text === MISMATCHED_TEXT },
+    {
+      ...run,
+      type: 'sentence',
+      index: 0,
+      separator: '',
+      text: translation,
+      termRanges: findTermRanges(translation),
+      hasNumberMismatch: text === MISMATCHED_TEXT,
+    },
     { ...run, type: 'done' },
   ];
 }
@@ -50,7 +67,8 @@ async function openWithScriptedSocket(page: Page): Promise<void> {
       if (typeof frame !== 'string') return;
       const message: InterpreterClientMessage = JSON.parse(frame);
       if (message.type === 'ping') socket.send(JSON.stringify({ type: 'pong' }));
-      if (message.type === 'text') createResults(message).forEach((result) => socket.send(JSON.stringify(result)));
+      if (message.type === 'text')
+        createResults(message).forEach((result) => socket.send(JSON.stringify(result)));
     }),
   );
   await page.goto('/');
@@ -89,7 +107,10 @@ test('tap to talk', async ({ createPerson }) => {
   await facing.getButton(facing.t('common.edit')).click();
   await expect(page.getByRole('textbox')).toBeVisible();
   await captureScene(page, 'face-to-face-edit');
-  await page.getByRole('dialog').getByRole('button', { name: facing.t('common.close') }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: facing.t('common.close') })
+    .click();
 
   await facing.startRecording();
   await captureScene(page, 'face-to-face-recording');

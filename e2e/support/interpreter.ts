@@ -70,7 +70,10 @@ export async function openConversation(device: Device, own: LanguageCode, facing
 }
 
 /** Sets what the fake transcriber hears in the user's next turns. */
-export async function scriptTranscripts(api: APIRequestContext, transcripts: { text: string; language: LanguageCode }[]): Promise<void> {
+export async function scriptTranscripts(
+  api: APIRequestContext,
+  transcripts: { text: string; language: LanguageCode }[],
+): Promise<void> {
   await expect(await api.put('/dev/transcripts', { data: { transcripts } })).toBeOK();
 }
 

@@ -22,6 +22,7 @@ import { registerUserStore } from './userStores';
 export type BackTranslation = {
   /** The translation that was checked. A corrected turn no longer matches it. */
   checkedText: string;
+  requester: Side;
 } & ({ status: 'pending' } | { status: 'failed'; errorCode: string } | { status: 'done'; text: string });
 
 interface InterpreterState {
@@ -87,6 +88,7 @@ export function openSession(): void {
     },
   };
   connection.open();
+  addRecentPair(getLanguagePair());
   void preloadVoiceDetector();
 }
 
@@ -94,7 +96,6 @@ export function closeSession(): void {
   if (!session) return;
   session.close();
   session = null;
-  addRecentPair(getLanguagePair());
   void captureController.stopCapture();
   useInterpreterStore.setState(INITIAL_STATE);
 }
@@ -138,10 +139,10 @@ export function resumeListening(): void {
 
 /** Commits the open turn and releases the microphone, if it is in use. */
 export function pauseCapture(reason: PauseReason): void {
-  const { status } = useInterpreterStore.getState().capture;
-  if (status === 'recording' || status === 'listening' || status === 'hearing') {
-    void captureController.stopCapture(reason);
-  }
+  const { capture, isHandsFree } = useInterpreterStore.getState();
+  if (!['recording', 'listening', 'hearing'].includes(capture.status)) return;
+  // Tap-to-talk has no paused state to resume from, so it only explains an interruption.
+  void captureController.stopCapture(isHandsFree || reason !== 'manual' ? reason : undefined);
 }
 
 export function finishTurn(): void {
@@ -159,19 +160,20 @@ function setBackTranslation(turnId: string, backTranslation: BackTranslation): v
 }
 
 /** Translates the turn's translation back, without terms or context that could hide an error. */
-export async function translateBack({ id, direction, translation }: Turn): Promise<void> {
+export async function translateBack({ id, direction, translation }: Turn, requester: Side): Promise<void> {
   if (!direction) return;
-  setBackTranslation(id, { checkedText: translation, status: 'pending' });
+  const check = { checkedText: translation, requester };
+  setBackTranslation(id, { ...check, status: 'pending' });
   try {
     const { data } = await translateText({
       body: { text: translation, source: direction.target, targets: [direction.source], applyTerms: false },
     });
     setBackTranslation(id, {
-      checkedText: translation,
+      ...check,
       status: 'done',
       text: data.translations[direction.source] ?? '',
     });
   } catch (error) {
-    setBackTranslation(id, { checkedText: translation, status: 'failed', errorCode: getErrorCode(error) });
+    setBackTranslation(id, { ...check, status: 'failed', errorCode: getErrorCode(error) });
   }
 }

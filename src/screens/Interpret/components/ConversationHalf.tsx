@@ -10,7 +10,8 @@ import type { LanguageCode } from '../../../constants/languages';
 import { gradients, spacing } from '../../../constants/theme';
 import type { Side, Turn } from '../../../services/interpreter/turn';
 import { useInterpreterPreferencesStore, useLanguagePair } from '../../../stores/interpreterPreferencesStore';
-import { submitText } from '../../../stores/interpreterStore';
+import { getInterpreter, submitText, useInterpreterStore } from '../../../stores/interpreterStore';
+import { useIsCompact } from '../hooks/useIsCompact';
 import { styles } from '../styles/FaceToFaceScreen.styles';
 import { HalfControls } from './HalfControls';
 import { HalfStatus } from './HalfStatus';
@@ -29,26 +30,38 @@ interface Editor {
   turn: Turn | null;
 }
 
+function AccuracyNotice() {
+  const { t } = useTranslation();
+  return (
+    <AppText variant="caption" align="center" style={styles.accuracyNotice}>
+      {t('interpreter.accuracy')}
+    </AppText>
+  );
+}
+
 function HalfContent({ side, language }: HalfProps & { language: LanguageCode }) {
   const { t } = useTranslation();
   const [editor, setEditor] = useState<Editor>({ key: 0, isVisible: false, turn: null });
+  const editedTurn = editor.turn;
+  const isCompact = useIsCompact();
+  // The notice shares the status line to leave room for text, but hands-free always has a status.
+  const hasNoticeRow = useInterpreterStore((state) => state.isHandsFree) && !isCompact;
   const openEditor = (turn: Turn | null) => setEditor({ key: editor.key + 1, isVisible: true, turn });
 
   return (
     <>
       <TurnHistory side={side} onEdit={openEditor} />
-      <HalfStatus side={side} />
+      <HalfStatus side={side} idleContent={hasNoticeRow ? null : <AccuracyNotice />} />
       <HalfControls side={side} language={language} onType={() => openEditor(null)} />
-      <AppText variant="caption" align="center" style={styles.accuracyNotice}>
-        {t('interpreter.accuracy')}
-      </AppText>
+      {hasNoticeRow && <AccuracyNotice />}
       <TypingSheet
         key={editor.key}
         isVisible={editor.isVisible}
-        title={editor.turn ? t('common.edit') : t('interpreter.controls.type')}
-        initialText={editor.turn?.text ?? ''}
-        language={editor.turn?.direction?.source ?? language}
-        onSubmit={(text) => submitText(side, text, editor.turn?.id)}
+        title={editedTurn ? t('common.edit') : t('interpreter.controls.type')}
+        initialText={editedTurn?.text ?? ''}
+        language={editedTurn?.direction?.source ?? language}
+        onSubmit={(text) => submitText(side, text, editedTurn?.id)}
+        onRemove={editedTurn ? () => getInterpreter()?.removeTurn(editedTurn.id) : undefined}
         onClose={() => setEditor({ ...editor, isVisible: false })}
       />
     </>
@@ -62,8 +75,8 @@ export function ConversationHalf({ side }: HalfProps) {
   const insets = useSafeAreaInsets();
   const edgePadding =
     side === 'own'
-      ? { paddingBottom: Math.max(insets.bottom, spacing.sm) }
-      : { paddingTop: Math.max(insets.top, spacing.sm), paddingBottom: isRotated ? 0 : spacing.sm };
+      ? { paddingBottom: Math.max(insets.bottom, spacing.md) }
+      : { paddingTop: Math.max(insets.top, spacing.md), paddingBottom: isRotated ? 0 : spacing.sm };
 
   return (
     <LinearGradient

@@ -7,7 +7,7 @@ import { IconButton } from '../../../components/IconButton';
 import { LevelMeter } from '../../../components/LevelMeter';
 import { RecordButton } from '../../../components/RecordButton';
 import { type LanguageCode, LANGUAGES } from '../../../constants/languages';
-import { sizes } from '../../../constants/theme';
+import { colors, sizes } from '../../../constants/theme';
 import type { Side } from '../../../services/interpreter/turn';
 import { useConnectivityStore } from '../../../stores/connectivityStore';
 import {
@@ -110,10 +110,17 @@ function HandsFreeButton() {
 }
 
 function HandsFreeControls({ side, onType }: ModeControlsProps) {
+  const isCapturing = useInterpreterStore(
+    ({ capture }) => capture.status === 'listening' || capture.status === 'hearing',
+  );
   return (
     <>
       <View style={styles.handsFreeMeter}>
-        <LevelMeter subscribe={microphoneLevels.subscribe} color={SIDE_COLORS[side]} height={52} />
+        <LevelMeter
+          subscribe={microphoneLevels.subscribe}
+          color={isCapturing ? SIDE_COLORS[side] : colors.fillStrong}
+          height={52}
+        />
       </View>
       <View style={styles.controlsEnd}>
         <TypeButton onPress={onType} />

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -21,13 +22,14 @@ function useEarphoneNotice(side: Side) {
   return side === 'own' ? 'wearerTextOnly' : 'facingTextOnly';
 }
 
-export function HalfStatus({ side }: { side: Side }) {
+export function HalfStatus({ side, idleContent }: { side: Side; idleContent: ReactNode }) {
   const { t } = useTranslation();
   const status = useHalfStatus(side);
   const earphoneNotice = useEarphoneNotice(side);
 
   return (
     <View style={styles.status}>
+      {!status && idleContent}
       {status && (
         <AppText
           variant="label"

@@ -2,11 +2,17 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipRow } from '../../../components/Chip';
 import { useActivePlayback } from '../../../hooks/useActivePlayback';
-import type { Turn } from '../../../services/interpreter/turn';
+import type { Side, Turn } from '../../../services/interpreter/turn';
 import { getInterpreter, translateBack, useInterpreterStore } from '../../../stores/interpreterStore';
 import { styles } from '../styles/FaceToFaceScreen.styles';
 
-export function TurnActions({ turn, onEdit }: { turn: Turn; onEdit: () => void }) {
+interface TurnActionsProps {
+  turn: Turn;
+  side: Side;
+  onEdit: () => void;
+}
+
+export function TurnActions({ turn, side, onEdit }: TurnActionsProps) {
   const { t } = useTranslation();
   const isHandsFree = useInterpreterStore((state) => state.isHandsFree);
   const playingTurnId = useActivePlayback()?.groupId;
@@ -38,16 +44,11 @@ export function TurnActions({ turn, onEdit }: { turn: Turn; onEdit: () => void }
         <Chip
           icon="return-down-back"
           label={t('interpreter.turn.checkMeaning')}
-          onPress={() => translateBack(turn)}
+          onPress={() => translateBack(turn, side)}
         />
       )}
       <Chip icon="create-outline" label={t('common.edit')} onPress={onEdit} />
       {!isHandsFree && reverseChip}
-      <Chip
-        icon="trash-outline"
-        label={t('common.remove')}
-        onPress={() => getInterpreter()?.removeTurn(turn.id)}
-      />
     </ChipRow>
   );
 }

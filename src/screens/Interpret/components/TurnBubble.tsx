@@ -1,3 +1,4 @@
+import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,15 +9,17 @@ import { TypingDots } from '../../../components/TypingDots';
 import { colors } from '../../../constants/theme';
 import { getErrorCodeMessage } from '../../../i18n/errorMessages';
 import type { Side, Turn } from '../../../services/interpreter/turn';
-import { getInterpreter, useInterpreterStore } from '../../../stores/interpreterStore';
+import { type BackTranslation, getInterpreter, useInterpreterStore } from '../../../stores/interpreterStore';
+import { useTurnTexts } from '../hooks/useTurnTexts';
 import { styles } from '../styles/TurnBubble.styles';
-import { TurnText } from './TurnText';
 
 interface TurnBubbleProps {
   turn: Turn;
   side: Side;
   isSelected: boolean;
   onSelect: () => void;
+  /** Receives the part of the bubble that must stay in view. */
+  anchorRef?: Ref<View>;
 }
 
 function NoticeRow({ icon, color, text }: { icon: IconName; color: string; text: string }) {
@@ -30,10 +33,15 @@ function NoticeRow({ icon, color, text }: { icon: IconName; color: string; text:
   );
 }
 
-function BackTranslation({ turn }: { turn: Turn }) {
-  const { t } = useTranslation();
+/** A check is shown to the speaker, who can read its result, and to whoever asked for it. */
+function useBackTranslation(turn: Turn, side: Side): BackTranslation | undefined {
   const backTranslation = useInterpreterStore((state) => state.backTranslationsByTurnId[turn.id]);
-  if (backTranslation?.checkedText !== turn.translation) return null;
+  const isForSide = turn.direction?.speaker === side || backTranslation?.requester === side;
+  return isForSide && backTranslation?.checkedText === turn.translation ? backTranslation : undefined;
+}
+
+function BackTranslationText({ turn, backTranslation }: { turn: Turn; backTranslation: BackTranslation }) {
+  const { t } = useTranslation();
   return (
     <View style={styles.backTranslation}>
       <AppText variant="captionStrong" color={colors.textMuted}>
@@ -55,7 +63,7 @@ function BackTranslation({ turn }: { turn: Turn }) {
 }
 
 /** The whole bubble is the retry button. */
-function UnfinishedBubble({ turn, onSelect }: Pick<TurnBubbleProps, 'turn' | 'onSelect'>) {
+function UnfinishedBubble({ turn, onSelect }: TurnBubbleProps) {
   const { t } = useTranslation();
   const hasFailed = turn.status === 'failed';
   const retryLabel = hasFailed ? t('common.translationFailed') : t('interpreter.turn.stopped');
@@ -85,25 +93,39 @@ function UnfinishedBubble({ turn, onSelect }: Pick<TurnBubbleProps, 'turn' | 'on
   );
 }
 
-export function TurnBubble({ turn, side, isSelected, onSelect }: TurnBubbleProps) {
+function TranslatedBubble({ turn, side, isSelected, onSelect, anchorRef }: TurnBubbleProps) {
   const { t } = useTranslation();
-  if (turn.status === 'failed' || turn.status === 'stopped')
-    return <UnfinishedBubble turn={turn} onSelect={onSelect} />;
+  const { mainText, secondaryText, selectedVariant } = useTurnTexts(turn, side);
+  const backTranslation = useBackTranslation(turn, side);
 
-  const numberWarning = turn.hasNumberMismatch ? t('interpreter.turn.numberWarning') : '';
   const content = (
     <>
-      {numberWarning !== '' && <NoticeRow icon="warning" color={colors.amber} text={numberWarning} />}
-      <TurnText turn={turn} side={side} isSelected={isSelected} />
-      {turn.status === 'pending' && <TypingDots accessibilityLabel={t('interpreter.status.translating')} />}
-      {isSelected && turn.isTextOnly && (
-        <NoticeRow
-          icon="volume-mute-outline"
-          color={colors.textMuted}
-          text={t('interpreter.turn.textOnly')}
-        />
+      {secondaryText.children !== '' && <AppText {...secondaryText} variant="secondary" />}
+      <View ref={backTranslation ? undefined : anchorRef} style={styles.mainContent}>
+        {turn.hasNumberMismatch && (
+          <NoticeRow icon="warning" color={colors.amber} text={t('interpreter.turn.numberWarning')} />
+        )}
+        {mainText.children !== '' && (
+          <AppText
+            {...mainText}
+            variant={isSelected ? selectedVariant : 'heading'}
+            color={isSelected ? colors.textPrimary : colors.textMuted}
+          />
+        )}
+        {turn.status === 'pending' && <TypingDots accessibilityLabel={t('interpreter.status.translating')} />}
+        {isSelected && turn.isTextOnly && (
+          <NoticeRow
+            icon="volume-mute-outline"
+            color={colors.textMuted}
+            text={t('interpreter.turn.textOnly')}
+          />
+        )}
+      </View>
+      {isSelected && backTranslation && (
+        <View ref={anchorRef}>
+          <BackTranslationText turn={turn} backTranslation={backTranslation} />
+        </View>
       )}
-      {isSelected && <BackTranslation turn={turn} />}
     </>
   );
   const bubbleStyle = [
@@ -112,15 +134,19 @@ export function TurnBubble({ turn, side, isSelected, onSelect }: TurnBubbleProps
     turn.hasNumberMismatch && styles.warningBubble,
   ];
   if (isSelected) return <View style={bubbleStyle}>{content}</View>;
-
-  const label = [numberWarning, turn.text, turn.translation].join(' ').trim();
   return (
-    <Touchable
-      accessibilityLabel={label || t('interpreter.status.translating')}
-      onPress={onSelect}
-      style={bubbleStyle}
-    >
+    <Touchable accessibilityLabel={undefined} onPress={onSelect} style={bubbleStyle}>
       {content}
     </Touchable>
+  );
+}
+
+export function TurnBubble(props: TurnBubbleProps) {
+  const { status } = props.turn;
+  if (status === 'pending' || status === 'done') return <TranslatedBubble {...props} />;
+  return (
+    <View ref={props.anchorRef}>
+      <UnfinishedBubble {...props} />
+    </View>
   );
 }

@@ -1,15 +1,15 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { PermissionDenied } from '../../../components/PermissionDenied';
-import { spacing } from '../../../constants/theme';
 import { useMicrophonePermission } from '../../../hooks/useMicrophonePermission';
 import type { Side, Turn } from '../../../services/interpreter/turn';
 import { useInterpreterDraftStore } from '../../../stores/interpreterDraftStore';
 import { useInterpreterStore } from '../../../stores/interpreterStore';
+import { useTurnScrolling } from '../hooks/useTurnScrolling';
 import { styles } from '../styles/FaceToFaceScreen.styles';
 import { TurnActions } from './TurnActions';
 import { TurnBubble } from './TurnBubble';
@@ -38,8 +38,8 @@ function Prompt() {
 
 function TurnScroller({ side, turns, onEdit }: TurnHistoryProps & { turns: Turn[] }) {
   const { t } = useTranslation();
-  const scrollViewRef = useRef<ScrollView>(null);
-  const selectedBubbleRef = useRef<View>(null);
+  const { scrollViewRef, contentRef, bubbleRef, anchorRef, scrollToSelectedTurn, handleViewportLayout } =
+    useTurnScrolling();
   const [visibleCount, setVisibleCount] = useState(PAGE_TURN_COUNT);
   const [selection, setSelection] = useState<{ turnId: string; latestTurnId: string }>();
   const latestTurn = turns[turns.length - 1];
@@ -48,38 +48,6 @@ function TurnScroller({ side, turns, onEdit }: TurnHistoryProps & { turns: Turn[
     ({ id }) => id === selection?.turnId && latestTurn.id === selection.latestTurnId,
   );
   const selectedTurn = chosenTurn ?? latestTurn;
-
-  return (
-    <>
-      <ScrollView
-        ref={scrollViewRef}
-        contentContainerStyle={styles.turnList}
-        showsVerticalScrollIndicator={false}
-        onLayout={scrollToSelectedTurn}
-        onContentSizeChange={scrollToSelectedTurn}
-      >
-        {turns.length > visibleCount && (
-          <Button
-            label={t('interpreter.turn.showEarlier')}
-            variant="ghost"
-            size="small"
-            onPress={showEarlierTurns}
-          />
-        )}
-        {turns.slice(-visibleCount).map((turn) => (
-          <View key={turn.id} ref={turn === selectedTurn ? selectedBubbleRef : undefined} collapsable={false}>
-            <TurnBubble
-              turn={turn}
-              side={side}
-              isSelected={turn === selectedTurn}
-              onSelect={() => selectTurn(turn)}
-            />
-          </View>
-        ))}
-      </ScrollView>
-      <TurnActions turn={selectedTurn} onEdit={() => onEdit(selectedTurn)} />
-    </>
-  );
 
   function selectTurn(turn: Turn) {
     setSelection({ turnId: turn.id, latestTurnId: latestTurn.id });
@@ -90,13 +58,43 @@ function TurnScroller({ side, turns, onEdit }: TurnHistoryProps & { turns: Turn[
     setVisibleCount(visibleCount + PAGE_TURN_COUNT);
   }
 
-  /** Scrolls to the bubble's top, so a turn taller than the half is read from its first line. */
-  function scrollToSelectedTurn() {
-    const scrollView = scrollViewRef.current;
-    selectedBubbleRef.current?.measureLayout(scrollView?.getInnerViewNode(), (_x, y) =>
-      scrollView?.scrollTo({ y: y - spacing.sm, animated: false }),
-    );
-  }
+  return (
+    <>
+      <ScrollView
+        ref={scrollViewRef}
+        contentContainerStyle={styles.growingContent}
+        tabIndex={0}
+        onLayout={handleViewportLayout}
+        onContentSizeChange={scrollToSelectedTurn}
+      >
+        <View ref={contentRef} style={styles.turnList}>
+          {turns.length > visibleCount && (
+            <Button
+              label={t('interpreter.turn.showEarlier')}
+              variant="ghost"
+              size="small"
+              onPress={showEarlierTurns}
+            />
+          )}
+          {turns.slice(-visibleCount).map((turn) => {
+            const isSelected = turn === selectedTurn;
+            return (
+              <View key={turn.id} ref={isSelected ? bubbleRef : undefined}>
+                <TurnBubble
+                  turn={turn}
+                  side={side}
+                  isSelected={isSelected}
+                  anchorRef={isSelected ? anchorRef : undefined}
+                  onSelect={() => selectTurn(turn)}
+                />
+              </View>
+            );
+          })}
+        </View>
+      </ScrollView>
+      <TurnActions turn={selectedTurn} side={side} onEdit={() => onEdit(selectedTurn)} />
+    </>
+  );
 }
 
 export function TurnHistory(props: TurnHistoryProps) {
@@ -109,7 +107,7 @@ export function TurnHistory(props: TurnHistoryProps) {
   const isDenied = wasCaptureDenied && permission !== 'granted';
   if (!isDenied && turns.length > 0) return <TurnScroller {...props} turns={turns} />;
   return (
-    <ScrollView contentContainerStyle={styles.centeredContent}>
+    <ScrollView contentContainerStyle={styles.centeredContent} tabIndex={isDenied ? 0 : undefined}>
       {isDenied ? <PermissionDenied permission="microphone" isCompact /> : <Prompt />}
     </ScrollView>
   );

@@ -5,6 +5,7 @@ import { Button } from '../../../components/Button';
 import { Sheet } from '../../../components/Sheet';
 import { TextField } from '../../../components/TextField';
 import type { LanguageCode } from '../../../constants/languages';
+import { colors } from '../../../constants/theme';
 
 const MAX_TEXT_LENGTH = 5_000;
 
@@ -14,6 +15,8 @@ interface TypingSheetProps {
   initialText: string;
   language: LanguageCode;
   onSubmit: (text: string) => void;
+  /** Offered when an existing turn is edited. */
+  onRemove?: () => void;
   onClose: () => void;
 }
 
@@ -24,6 +27,7 @@ export function TypingSheet({
   initialText,
   language,
   onSubmit,
+  onRemove,
   onClose,
 }: TypingSheetProps) {
   const { t } = useTranslation();
@@ -35,6 +39,11 @@ export function TypingSheet({
     onClose();
   }
 
+  function handleRemove() {
+    onRemove?.();
+    onClose();
+  }
+
   return (
     <Sheet
       isVisible={isVisible}
@@ -42,12 +51,23 @@ export function TypingSheet({
       hasUnsavedChanges={trimmedText !== initialText.trim()}
       onClose={onClose}
       footer={
-        <Button
-          label={t('interpreter.turn.translate')}
-          icon="language"
-          isDisabled={trimmedText === '' || !isVisible}
-          onPress={handleSubmit}
-        />
+        <>
+          <Button
+            label={t('interpreter.turn.translate')}
+            icon="language"
+            isDisabled={trimmedText === '' || !isVisible}
+            onPress={handleSubmit}
+          />
+          {onRemove && (
+            <Button
+              label={t('common.remove')}
+              variant="ghost"
+              size="small"
+              color={colors.danger}
+              onPress={handleRemove}
+            />
+          )}
+        </>
       }
     >
       <TextField

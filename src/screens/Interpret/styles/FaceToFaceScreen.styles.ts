@@ -18,7 +18,7 @@ export const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
     paddingVertical: spacing.sm - 1,
   },
   toolbarModes: {
@@ -42,6 +42,7 @@ export const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   prompt: { gap: spacing.xs },
+  growingContent: { flexGrow: 1 },
   turnList: {
     flexGrow: 1,
     justifyContent: 'flex-end',
@@ -51,7 +52,7 @@ export const styles = StyleSheet.create({
   },
   actions: { marginHorizontal: 0, marginTop: spacing.xs },
 
-  status: { minHeight: 20, justifyContent: 'center', paddingHorizontal: spacing.gutter },
+  status: { minHeight: 24, justifyContent: 'center', paddingHorizontal: spacing.gutter },
   controls: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -63,5 +64,5 @@ export const styles = StyleSheet.create({
   controlsEnd: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end', gap: spacing.sm },
   languageChip: { flexShrink: 1 },
   handsFreeMeter: { paddingVertical: spacing.xs },
-  accuracyNotice: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xxs },
+  accuracyNotice: { paddingHorizontal: spacing.xs },
 });

@@ -20,6 +20,7 @@ export const styles = StyleSheet.create({
     borderColor: withOpacity(colors.danger, 0.5),
     backgroundColor: withOpacity(colors.danger, 0.08),
   },
+  mainContent: { gap: spacing.xs },
   noticeRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   noticeText: { flex: 1 },
   backTranslation: {
