@@ -132,7 +132,7 @@ async def test_video_ends_when_the_hosts_plan_does(join, context, host):
 
 async def test_kick_ends_the_members_media(join, host, member, room, engines):
     client = await join(member)
-    await host.client.post(f"/rooms/{room['id']}/kick", json={"userId": str(member.id)})
+    await host.client.delete(f"/rooms/{room['id']}/participants/{member.id}")
     assert await client.wait_for_close() == (4403, "room_kicked")
     assert engines.call_media.connected_member_ids == set()
 
