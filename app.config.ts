@@ -61,6 +61,7 @@ const plugins: Plugins = [
     '@config-plugins/react-native-webrtc',
     { cameraPermission: CAMERA_PURPOSE, microphonePermission: MICROPHONE_PURPOSE },
   ],
+  './plugins/withCallKeep',
   [
     'expo-build-properties',
     {

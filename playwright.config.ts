@@ -7,6 +7,8 @@ const [width, height] = (process.env.SCREENSHOT_VIEWPORT ?? '390x844').split('x'
 
 export default defineConfig({
   testDir: process.env.SAVE_SCREENSHOTS ? 'e2e/screenshots' : 'e2e',
+  // e2e/calls needs a Janus server, which `npm run test:calls` starts.
+  [process.env.E2E_JANUS_URL ? 'testMatch' : 'testIgnore']: 'e2e/calls/*.spec.ts',
   forbidOnly: Boolean(process.env.CI),
   workers: Number(process.env.E2E_WORKERS ?? 1),
   timeout: 120_000,

@@ -21,6 +21,8 @@ export function getLaunchOptions(microphoneInput?: MicrophoneInput): LaunchOptio
     executablePath: findChromium(),
     args: [
       '--use-fake-device-for-media-stream',
+      // The call tests' Janus has a loopback address.
+      '--allow-loopback-in-peer-connection',
       ...(microphoneInput ? [getAudioCaptureArgument(microphoneInput)] : []),
     ],
   };

@@ -27,6 +27,8 @@ const serverOptions = {
     PYTHONWARNINGS: "ignore:You're running the worker",
     API_PORT: String(API_PORT),
     DATABASE_URL: databaseUrl.href,
+    JANUS_URL: process.env.E2E_JANUS_URL,
+    JANUS_API_SECRET: process.env.E2E_JANUS_API_SECRET,
     LOG_LEVEL: 'ERROR',
     PYTHONPATH: SERVER_DIRECTORY,
   },

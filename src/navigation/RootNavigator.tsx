@@ -48,6 +48,7 @@ const MemoriesScreen = lazyScreen(() => import('../screens/Memories/MemoriesScre
 });
 const LinkEmailScreen = lazyScreen(() => import('../screens/Settings/LinkEmailScreen'), 'LinkEmailScreen');
 const LicensesScreen = lazyScreen(() => import('../screens/Settings/LicensesScreen'), 'LicensesScreen');
+const CallScreen = lazyScreen(() => import('../screens/Call/CallScreen'), 'CallScreen');
 
 const Stack = createStackNavigator<RootStackParamList>();
 
@@ -75,6 +76,7 @@ export function RootNavigator() {
       <Stack.Screen name="Memories" component={MemoriesScreen} />
       <Stack.Screen name="LinkEmail" component={LinkEmailScreen} />
       <Stack.Screen name="Licenses" component={LicensesScreen} />
+      <Stack.Screen name="Call" component={CallScreen} options={{ gestureEnabled: false }} />
     </Stack.Navigator>
   );
 }

@@ -23,6 +23,7 @@ export const linking: LinkingOptions<RootStackParamList> = {
       },
       FaceToFace: 'face-to-face',
       Simultaneous: 'listen',
+      Call: 'rooms/:roomId/call',
       Room: 'rooms/:roomId',
       Memories: 'memories',
       Note: 'notes/:conversationId',

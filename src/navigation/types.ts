@@ -16,6 +16,7 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   FaceToFace: undefined;
   Simultaneous: undefined;
+  Call: { roomId: string; kind: 'voice' | 'video' };
   Room: { roomId: string };
   Memories: undefined;
   Note: { conversationId: string };

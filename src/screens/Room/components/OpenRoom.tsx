@@ -8,6 +8,7 @@ import { stopMicrophone } from '../../../stores/rooms/roomMicrophoneStore';
 import { useFileAnnouncements } from '../hooks/useFileAnnouncements';
 import type { OpenOverlay } from '../roomOverlay';
 import { styles } from '../styles/RoomScreen.styles';
+import { CallBanner } from './CallButtons';
 import { DialectPractice } from './DialectPractice';
 import { ParticipantStrip } from './ParticipantStrip';
 import { RoomBanners } from './RoomBanners';
@@ -30,6 +31,7 @@ export function OpenRoom({ room, openOverlay }: { room: RoomResponse; openOverla
     <>
       <ParticipantStrip room={room} openOverlay={openOverlay} />
       <RoomBanners room={room} openOverlay={openOverlay} />
+      <CallBanner room={room} />
       {room.dialect && (
         <SegmentedControl
           accessibilityLabel={t(`dialects.names.${room.dialect}`)}

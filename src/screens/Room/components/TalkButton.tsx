@@ -8,10 +8,10 @@ import {
   useRoomMicrophoneStore,
 } from '../../../stores/rooms/roomMicrophoneStore';
 
-export function TalkButton({ isLecture }: { isLecture: boolean }) {
+export function TalkButton({ isLecture, size }: { isLecture: boolean; size?: number }) {
   const { t } = useTranslation();
   const mode = useRoomMicrophoneStore((state) => state.mode);
-  const commonProps = { isRecording: mode !== null, onStop: stopMicrophone };
+  const commonProps = { isRecording: mode !== null, onStop: stopMicrophone, size };
 
   if (isLecture) {
     return (

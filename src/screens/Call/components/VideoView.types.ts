@@ -1,0 +1,4 @@
+export interface VideoViewProps {
+  track: MediaStreamTrack;
+  isMirrored: boolean;
+}
