@@ -9,6 +9,7 @@ const isWeb = Platform.OS === 'web';
 const RIGHT_TO_LEFT_MARK = '\u200F';
 const LEFT_TO_RIGHT_ISOLATE = '\u2066';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
+const NO_BREAK_SPACE = '\u00A0';
 const LATIN_RUN = /[A-Za-z\d][A-Za-z\d .,:/%°-]*[A-Za-z\d%°²³]/g;
 const NUMBER_WITH_SUFFIX = /^\d.*[A-Za-z°-]/;
 
@@ -35,9 +36,16 @@ export function getDirectionPrefix(language: LanguageCode): string {
   return Platform.OS === 'android' && LANGUAGES[language].isRightToLeft ? RIGHT_TO_LEFT_MARK : '';
 }
 
+/** A line break between a number and its unit would put them at opposite edges of the text. */
+function joinUnits(run: string): string {
+  return run.replace(/(\d) (?=[A-Za-z°])/g, `$1${NO_BREAK_SPACE}`);
+}
+
 /** Isolates runs such as "3.5 mm" and "010-1234", whose parts right-to-left text would reverse. */
 export function isolateNumericRuns(text: string): string {
   return text.replace(LATIN_RUN, (run) =>
-    NUMBER_WITH_SUFFIX.test(run) ? `${LEFT_TO_RIGHT_ISOLATE}${run}${POP_DIRECTIONAL_ISOLATE}` : run,
+    NUMBER_WITH_SUFFIX.test(run)
+      ? `${LEFT_TO_RIGHT_ISOLATE}${joinUnits(run)}${POP_DIRECTIONAL_ISOLATE}`
+      : run,
   );
 }

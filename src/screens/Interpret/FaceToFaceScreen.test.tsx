@@ -1,5 +1,3 @@
-import { NavigationContainer } from '@react-navigation/native';
-import { createStackNavigator } from '@react-navigation/stack';
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
@@ -14,7 +12,7 @@ import {
 } from '../../../test/interpreter/session';
 import { translateText } from '../../api/generated';
 import { i18n, loadLocale } from '../../i18n/i18n';
-import type { RootStackParamList } from '../../navigation/types';
+import type { RootScreenProps } from '../../navigation/types';
 import { refreshMicrophonePermission } from '../../services/audio';
 import { toggleHandsFree } from '../../stores/interpreterStore';
 import { FaceToFaceScreen } from './FaceToFaceScreen';
@@ -22,8 +20,11 @@ import { FaceToFaceScreen } from './FaceToFaceScreen';
 jest.mock('../../api/openSocket');
 jest.mock('../../api/generated');
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
+jest.mock('@react-navigation/native', () => ({
+  useFocusEffect: (effect: () => void) => jest.requireActual('react').useEffect(effect, [effect]),
+}));
 
-const Stack = createStackNavigator<RootStackParamList>();
+const screenProps = {} as RootScreenProps<'FaceToFace'>;
 const translateToKorean = i18n.getFixedT('ko');
 
 const getOwnHalf = () => within(screen.getByTestId('half-own'));
@@ -32,13 +33,7 @@ const getFacingHalf = () => within(screen.getByTestId('half-facing'));
 beforeEach(async () => {
   await setUpUser();
   await loadLocale('ko');
-  render(
-    <NavigationContainer>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="FaceToFace" component={FaceToFaceScreen} />
-      </Stack.Navigator>
-    </NavigationContainer>,
-  );
+  render(<FaceToFaceScreen {...screenProps} />);
   await act(settle);
 });
 afterEach(() => act(tearDownUser));
