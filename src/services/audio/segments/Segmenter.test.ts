@@ -17,13 +17,13 @@ function createSegmenter() {
   return { spans, onSilence, segmenter, hear, speak, wait };
 }
 
-test('a segment ends in the first pause after its minimum length', () => {
+test('a segment ends in a short pause past its minimum length', () => {
   const { spans, speak, wait } = createSegmenter();
   speak(2048);
   wait(256);
   speak(2496);
   wait(256);
-  speak(1000);
+  speak(3000);
   expect(spans).toEqual([{ startMs: 0, endMs: 4896 }]);
 });
 
@@ -42,10 +42,10 @@ test('the segments of continuous speech leave no gap', () => {
   expect([...spans.map(({ startMs }) => startMs), 32_000]).toEqual([0, ...spans.map(({ endMs }) => endMs)]);
 });
 
-test('a short remark is emitted 800 ms after it ends', () => {
+test('a short remark is emitted 640 ms after it ends', () => {
   const { spans, speak, wait } = createSegmenter();
   speak(1000);
-  wait(800);
+  wait(640);
   expect(spans).toHaveLength(1);
 });
 

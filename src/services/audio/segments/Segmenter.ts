@@ -25,11 +25,9 @@ const SPEECH_LEVEL_DB = -50;
 const PRE_ROLL_FRAME_COUNT = toFrameCount(480);
 const MIN_FRAME_COUNT = toFrameCount(3500);
 const MAX_FRAME_COUNT = toFrameCount(7000);
-/** A pause of this length ends a segment that has reached its minimum length. */
-const SHORT_PAUSE_FRAME_COUNT = toFrameCount(192);
-/** A pause of this length ends any segment, so that a short remark is captioned promptly. */
-const LONG_PAUSE_FRAME_COUNT = toFrameCount(800);
-const SENTENCE_END_FRAME_COUNT = toFrameCount(1500);
+/** A pause of this length ends a segment at once, so that a short remark is captioned promptly. */
+const PAUSE_FRAME_COUNT = toFrameCount(640);
+const SENTENCE_END_FRAME_COUNT = toFrameCount(3000);
 /** Longer than the closure of a plosive, which is quiet but inside a word. */
 const CUT_WINDOW_FRAME_COUNT = toFrameCount(160);
 const MIN_SPEECH_FRAME_COUNT = toFrameCount(96);
@@ -45,7 +43,10 @@ function findQuietestIndex(frames: readonly Frame[]): number {
   return quietest.index;
 }
 
-/** Cuts continuous speech into segments of about 5 s, at pauses. Silence yields no segment. */
+/**
+ * Cuts speech into segments of about 5 s: at a clear pause, or else at the quietest point between
+ * the minimum and the maximum length. Silence yields no segment.
+ */
 export class Segmenter {
   private frames: Frame[] = [];
   private frameCount = 0;
@@ -60,11 +61,9 @@ export class Segmenter {
     this.frameCount += 1;
     this.silentFrameCount = isSpeech ? 0 : this.silentFrameCount + 1;
 
-    const { length } = this.frames;
-    const pauseFrameCount = length >= MIN_FRAME_COUNT ? SHORT_PAUSE_FRAME_COUNT : LONG_PAUSE_FRAME_COUNT;
     if (!this.frames.some((frame) => frame.isSpeech)) this.frames = this.frames.slice(-PRE_ROLL_FRAME_COUNT);
-    else if (this.silentFrameCount >= pauseFrameCount) this.cutAt(length - SHORT_PAUSE_FRAME_COUNT / 2);
-    else if (length >= MAX_FRAME_COUNT) this.cutAt(findQuietestIndex(this.frames));
+    else if (this.silentFrameCount >= PAUSE_FRAME_COUNT) this.cutAt(this.frames.length - PAUSE_FRAME_COUNT / 2);
+    else if (this.frames.length >= MAX_FRAME_COUNT) this.cutAt(findQuietestIndex(this.frames));
 
     if (this.silentFrameCount === SENTENCE_END_FRAME_COUNT) this.listener.onSilence();
   }
