@@ -94,3 +94,5 @@ export interface ActivePlayback {
   /** False only when the clip is known to play in earphones. */
   isAudibleToMicrophone: boolean;
 }
+
+export type ConfigureAudioMode = () => Promise<void>;

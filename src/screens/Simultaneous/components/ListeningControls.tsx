@@ -28,6 +28,7 @@ function AudioSourceControl() {
         { value: 'microphone', label: t('simultaneous.microphone') },
         { value: 'browserTab', label: t('simultaneous.browserTab') },
       ]}
+      color={colors.violet}
       value={audioSource}
       onChange={setAudioSource}
     />

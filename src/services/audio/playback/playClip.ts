@@ -1,7 +1,8 @@
 import { createAudioPlayer } from 'expo-audio';
 
 import { type AndroidAudioRoute, audioRouteModule } from '../../../../modules/audio-route';
-import { activateAudioSession, configureAudioMode } from '../audioSession';
+import { configureAudioMode } from '../audioMode';
+import { activateAudioSession } from '../audioSession';
 import { getAudioRoute } from '../routing/audioRoute';
 import type { Clip, PlaybackResult } from '../types';
 import { withClipFile } from './clipFile';

@@ -14,18 +14,21 @@ export class ManualTurnDetector {
   private turn: OpenTurn | null = null;
   private silentFrameCount = 0;
   private hasSpeech = false;
+  private hasEnded = false;
 
   constructor(private readonly onEvent: (event: TurnEvent) => void) {}
 
-  /** Emits `start`, unless a turn is already open. */
-  openTurn(): OpenTurn {
-    this.turn ??= new OpenTurn(0, this.onEvent);
-    return this.turn;
+  /** Emits `start`, unless the turn is already open or has ended. */
+  openTurn(): void {
+    if (!this.hasEnded) this.turn ??= new OpenTurn(0, this.onEvent);
   }
 
   /** A frame without a `probability` is always sent. */
   pushFrame(frame: Int16Array, probability: number | null): void {
-    const turn = this.openTurn();
+    this.openTurn();
+    const { turn } = this;
+    if (!turn) return;
+
     const isSilent =
       probability !== null && this.fadeDetector.adjustProbability(frame, probability) < RESUME_PROBABILITY;
     this.silentFrameCount = isSilent ? this.silentFrameCount + 1 : 0;
@@ -39,10 +42,12 @@ export class ManualTurnDetector {
   finishTurn(): void {
     this.turn?.commit('manual');
     this.turn = null;
+    this.hasEnded = true;
   }
 
   cancelTurn(): void {
     this.turn?.cancel();
     this.turn = null;
+    this.hasEnded = true;
   }
 }

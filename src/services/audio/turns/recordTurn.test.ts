@@ -57,3 +57,9 @@ test('cancelling commits nothing and releases the microphone', async () => {
   expect(log.getTypes()).toEqual(['start', 'cancel']);
   expect(fakeDevice.isRecording).toBe(false);
 });
+
+test('a turn that another capture interrupts at its start is not left open', async () => {
+  const [first, second] = await Promise.all([startTurn(), startTurn()]);
+  await second.recording.finish();
+  expect(first.log.getTypes().at(-1)).not.toBe('start');
+});

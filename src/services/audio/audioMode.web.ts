@@ -1,0 +1,4 @@
+import type { ConfigureAudioMode } from './types';
+
+/** A browser has no audio session to configure. */
+export const configureAudioMode: ConfigureAudioMode = async () => {};
