@@ -11,6 +11,8 @@ interface SegmentedControlProps<Value> {
   value: Value;
   onChange: (value: Value) => void;
   accessibilityLabel: string;
+  /** The fill of the checked segment. */
+  color?: string;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -19,6 +21,7 @@ export function SegmentedControl<Value>({
   value,
   onChange,
   accessibilityLabel,
+  color = colors.primary,
   style,
 }: SegmentedControlProps<Value>) {
   const isRow = !useIsCrampedLayout();
@@ -40,7 +43,7 @@ export function SegmentedControl<Value>({
               haptics.select();
               onChange(option.value);
             }}
-            style={[styles.segment, isRow && styles.rowSegment, isChecked && styles.checkedSegment]}
+            style={[styles.segment, isRow && styles.rowSegment, isChecked && { backgroundColor: color }]}
           >
             <AppText
               variant="label"
@@ -66,5 +69,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.sm,
   },
   rowSegment: { flex: 1 },
-  checkedSegment: { backgroundColor: colors.primary },
 });

@@ -5,6 +5,7 @@ import { AppState } from 'react-native';
 import { configureApiClient } from '../api/apiClient';
 import { getErrorCodeMessage } from '../i18n/errorMessages';
 import { sendPendingDeletions } from '../services/account/pendingDeletions';
+import { configureAudioMode } from '../services/audio/audioMode';
 import { showToast } from '../services/feedback/toasts';
 import { setServices, type Services } from '../services/services';
 import { writeFailures } from '../services/storage/deviceStorage';
@@ -27,6 +28,7 @@ function refreshAccountState(): void {
 export function connectServices(services: Services): () => void {
   setServices(services);
   configureApiClient(services.apiUrl);
+  configureAudioMode().catch((error: unknown) => services.crashReporter.recordError(error));
   void sendPendingDeletions();
   const appStateSubscription = AppState.addEventListener('change', (status) => {
     if (status === 'active') {

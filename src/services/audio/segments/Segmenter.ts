@@ -62,7 +62,8 @@ export class Segmenter {
     this.silentFrameCount = isSpeech ? 0 : this.silentFrameCount + 1;
 
     if (!this.frames.some((frame) => frame.isSpeech)) this.frames = this.frames.slice(-PRE_ROLL_FRAME_COUNT);
-    else if (this.silentFrameCount >= PAUSE_FRAME_COUNT) this.cutAt(this.frames.length - PAUSE_FRAME_COUNT / 2);
+    else if (this.silentFrameCount >= PAUSE_FRAME_COUNT)
+      this.cutAt(this.frames.length - PAUSE_FRAME_COUNT / 2);
     else if (this.frames.length >= MAX_FRAME_COUNT) this.cutAt(findQuietestIndex(this.frames));
 
     if (this.silentFrameCount === SENTENCE_END_FRAME_COUNT) this.listener.onSilence();
