@@ -1,12 +1,6 @@
-import type { Page } from '@playwright/test';
-
+import { finishOnboarding } from './support/accounts';
 import { API_URL } from './support/addresses';
 import { expect, test } from './support/fixtures';
-
-async function finishOnboarding(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'Continue' }).click();
-  await page.getByRole('button', { name: 'I understand' }).click();
-}
 
 test(
   'picking Vietnamese opens Home in Vietnamese without sign-in',

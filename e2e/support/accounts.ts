@@ -1,11 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
+import type { Page } from '@playwright/test';
+
 import { API_URL } from './addresses';
 import { expect, type Account, type Device } from './fixtures';
 
+export async function finishOnboarding(page: Page): Promise<void> {
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await page.getByRole('button', { name: 'I understand' }).click();
+}
+
 /** Each test needs its own address, because mails per address are rate limited. */
 export function createEmailAddress(): string {
-  return `minsu.${randomUUID().slice(0, 4)}@example.com`;
+  return `minsu.${randomUUID().slice(0, 8)}@example.com`;
 }
 
 export async function readMailedCode(email: string): Promise<string> {

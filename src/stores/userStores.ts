@@ -1,3 +1,4 @@
+import { deleteCachedFiles } from '../services/storage/cachedFiles';
 import { openUserStorage, wipeUserStorage } from '../services/storage/deviceStorage';
 
 export interface UserDataTransfer {
@@ -13,7 +14,7 @@ export interface UserStore {
   load?(userId: string): Promise<void> | void;
   /** Drops the user's data from memory, and stops timers and sockets. */
   reset(): void;
-  /** Removes what the user has outside device storage, such as files and scheduled reminders. */
+  /** Removes what the user has outside device storage and the cache directory, such as reminders. */
   wipe?(userId: string): Promise<void>;
   /** Carries device data over to another account. It runs after `load` for the target user. */
   transfer?(transfer: UserDataTransfer): Promise<void>;
@@ -54,7 +55,8 @@ export function resetUserStores(): void {
 
 /** Removes everything that the device holds for `userId`. One store's failure does not stop the others. */
 export async function wipeUserData(userId: string): Promise<void> {
-  await Promise.allSettled([...userStores].map(async (store) => store.wipe?.(userId)));
+  const wipeSteps = [deleteCachedFiles, ...[...userStores].map((store) => () => store.wipe?.(userId))];
+  await Promise.allSettled(wipeSteps.map(async (runStep) => runStep()));
   await wipeUserStorage(userId);
 }
 

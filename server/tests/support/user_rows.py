@@ -26,7 +26,7 @@ VALUE_FACTORIES = {
     date: lambda: get_current_time().date(),
     datetime: get_current_time,
     float: float,
-    int: lambda: 1,
+    int: int,
     list: list,
     str: lambda: uuid4().hex,
 }

@@ -7,3 +7,6 @@ export interface KeyValueStorage {
   removeItems(keys: string[]): Promise<void>;
   getAllKeys(): Promise<readonly string[]>;
 }
+
+/** Deletes the temporary files that features and pickers have left: photos, downloads, exports, speech. */
+export type DeleteCachedFiles = () => void;

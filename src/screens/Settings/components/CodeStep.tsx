@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Credentials } from '../../../api/credentials';
 import { sendEmailCode, verifyEmailCode } from '../../../api/generated';
+import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { TextField } from '../../../components/TextField';
 import { useAction } from '../../../hooks/useAction';
@@ -80,16 +81,13 @@ export function CodeStep({ email, onVerified, onBack }: CodeStepProps) {
         autoFocus
         inputStyle={styles.codeInput}
       />
-      <Button
-        variant="ghost"
-        label={
-          remainingSeconds > 0
-            ? t('account.resendLater', { time: formatDuration(remainingSeconds * 1000) })
-            : t('account.resend')
-        }
-        onPress={resendCode}
-        isDisabled={remainingSeconds > 0 || isPending}
-      />
+      {remainingSeconds > 0 ? (
+        <AppText variant="secondary" align="center">
+          {t('account.resendLater', { time: formatDuration(remainingSeconds * 1000) })}
+        </AppText>
+      ) : (
+        <Button variant="ghost" label={t('account.resend')} onPress={resendCode} isDisabled={isPending} />
+      )}
     </LinkStep>
   );
 }
