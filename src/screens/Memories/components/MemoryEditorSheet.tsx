@@ -77,7 +77,7 @@ export function MemoryEditorSheet({ isVisible, memory, onClose }: MemoryEditorSh
         </>
       }
     >
-      <SegmentedControl
+      <SegmentedControl<Memory['kind']>
         accessibilityLabel={t('memories.editor.kind')}
         options={[
           { value: 'date', label: t('memories.editor.date') },
