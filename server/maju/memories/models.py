@@ -38,4 +38,4 @@ class Memory(SyncedRecord):
 
     @date.setter
     def date(self, value: MemoryDate | None) -> None:
-        self.date_json = None if value is None else value.model_dump()
+        self.date_json = None if value is None else value.model_dump(by_alias=False)

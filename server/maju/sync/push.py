@@ -6,12 +6,12 @@ from uuid import UUID
 
 from pydantic import ValidationError
 from pydantic.alias_generators import to_snake
-from sqlalchemy import func, select
+from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, func, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from maju.sync.collections import COLLECTIONS, Collection
+from maju.sync.collections import COLLECTIONS, Collection, IdColumn
 from maju.sync.models import PushReceipt, Tombstone
-from maju.sync.records import delete_records, lock_records, save_records
+from maju.sync.records import delete_records, insert_rows, lock_records, save_records
 from maju.sync.schemas import ChangeBatch, Refusal
 
 FieldsById = dict[UUID, dict[str, Any]]
@@ -47,8 +47,15 @@ async def apply_changes(session: AsyncSession, user_id: UUID, batch: ChangeBatch
     return await create_records(session, collection, user_id, batch.parent_id, fields_by_id)
 
 
+def match_any_id(id_column: IdColumn, ids: Iterable[UUID]) -> ColumnElement[bool]:
+    """Like in_(), but with one array parameter: the driver is slow to parse a thousand placeholders."""
+    return id_column == any_(literal(list(ids), ARRAY(Uuid)))
+
+
 async def find_deleted_ids(session: AsyncSession, user_id: UUID, ids: Iterable[UUID]) -> set[UUID]:
-    query = select(Tombstone.record_id).where(Tombstone.user_id == user_id, Tombstone.record_id.in_(ids))
+    query = select(Tombstone.record_id).where(
+        Tombstone.user_id == user_id, match_any_id(Tombstone.record_id, ids)
+    )
     return set(await session.scalars(query))
 
 
@@ -56,7 +63,7 @@ async def find_owner_ids(
     session: AsyncSession, collection: Collection, ids: Iterable[UUID]
 ) -> dict[UUID, UUID | None]:
     model = collection.model
-    rows = await session.execute(select(model.id, collection.owner_column).where(model.id.in_(ids)))
+    rows = await session.execute(select(model.id, collection.owner_column).where(match_any_id(model.id, ids)))
     return dict(rows.all())
 
 
@@ -76,7 +83,7 @@ async def create_records(
 
     owner_ids = await find_owner_ids(session, collection, fields_by_id)
     refusal_codes = {record_id: "not_found" for record_id in owner_ids if owner_ids[record_id] != user_id}
-    records = []
+    rows = []
     for record_id, fields in fields_by_id.items():
         if record_id in owner_ids:
             continue
@@ -85,14 +92,14 @@ async def create_records(
         except ValidationError:
             refusal_codes[record_id] = "invalid_input"
         else:
-            records.append(collection.model(id=record_id, **common_values, **vars(valid_fields)))
+            rows.append({"id": record_id, **common_values, **valid_fields.model_dump(by_alias=False)})
 
     if parent:
         child_count = await session.scalar(select(func.count()).where(parent.id_column == parent_id)) or 0
         free_count = max(0, parent.max_child_count - child_count)
-        refusal_codes |= {record.id: parent.limit_code for record in records[free_count:]}
-        records = records[:free_count]
-    await save_records(session, user_id, records)
+        refusal_codes |= {row["id"]: parent.limit_code for row in rows[free_count:]}
+        rows = rows[:free_count]
+    await insert_rows(session, collection, user_id, rows)
     return refusal_codes
 
 

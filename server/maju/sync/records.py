@@ -5,10 +5,12 @@ ascending order, and a pull cursor cannot pass a change that commits late.
 """
 
 from collections.abc import Iterable, Sequence
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, Uuid, delete, null, select, update
-from sqlalchemy.dialects.postgresql import insert
+from pydantic_core import to_json
+from sqlalchemy import Select, Text, Uuid, column, delete, func, literal, null, select, update
+from sqlalchemy.dialects.postgresql import JSONB, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from maju.sync.collections import COLLECTIONS, Collection
@@ -46,6 +48,26 @@ async def save_records(session: AsyncSession, user_id: UUID, records: Sequence[S
             children = [record for record in records if isinstance(record, collection.model)]
             parent_ids = {getattr(child, parent.id_column.key) for child in children}
             await increment_revisions(session, collection, parent_ids)
+
+
+async def insert_rows(
+    session: AsyncSession, collection: Collection, user_id: UUID, rows: Sequence[dict[str, Any]]
+) -> None:
+    """Insert rows, which all have the same column names as keys.
+
+    They travel as one JSON parameter, which for an import is several times faster than save_records.
+    """
+    if not rows:
+        return
+    versions = await allocate_versions(session, user_id, len(rows))
+    versioned_rows = [row | {"sync_version": version} for row, version in zip(rows, versions, strict=True)]
+    table_columns = collection.model.__table__.columns
+    columns = [column(name, table_columns[name].type) for name in versioned_rows[0]]
+    rows_json = literal(to_json(versioned_rows).decode(), Text).cast(JSONB)
+    row_set = func.jsonb_to_recordset(rows_json).table_valued(*columns).render_derived(with_types=True)
+    await session.execute(insert(collection.model).from_select(list(versioned_rows[0]), select(row_set)))
+    if parent := collection.parent:
+        await increment_revisions(session, collection, {row[parent.id_column.key] for row in rows})
 
 
 async def delete_records(
