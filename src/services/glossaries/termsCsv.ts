@@ -15,5 +15,7 @@ export async function formatTermsCsv(terms: readonly TermDraft[]): Promise<strin
     term.targetLang,
   ]);
   // Quoting every cell keeps one with a semicolon whole where Excel splits on semicolons.
-  return BYTE_ORDER_MARK + Papa.unparse([HEADER, ...rows], { escapeFormulae: /^[=+\-@\t\r]/, quotes: true });
+  return (
+    BYTE_ORDER_MARK + Papa.unparse([HEADER, ...rows], { escapeFormulae: /^'*[=+\-@\t\r]/, quotes: true })
+  );
 }

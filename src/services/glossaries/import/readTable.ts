@@ -12,7 +12,7 @@ export interface TableRow {
 /** In order of preference when two fit equally well. */
 const DELIMITERS = ['\t', ',', ';'];
 const SAMPLE_ROW_COUNT = 100;
-const FORMULA_ESCAPE = /^'(?=[=+\-@])/;
+const FORMULA_ESCAPE = /^'(?='*[=+\-@])/;
 
 /** Decodes a file. Throws `ImportError` for any encoding other than UTF-8. */
 export function decodeFile(bytes: Uint8Array): string {
