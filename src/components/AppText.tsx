@@ -43,6 +43,7 @@ export function AppText({
   const language = requestedLanguage ?? surroundingLanguage;
   const textStyle = useTextStyle(variant, language);
   const isTitle = typography[variant].fontSize >= typography.title.fontSize;
+  const { flex, flexShrink } = StyleSheet.flatten(style) ?? {};
 
   function formatChild(child: ReactNode): ReactNode {
     const needsIsolation = typeof child === 'string' && LANGUAGES[language].isRightToLeft;
@@ -76,6 +77,7 @@ export function AppText({
         getDirectionStyle(language),
         getTextAlignmentStyle(language, align),
         { color },
+        !!(flex || flexShrink) && styles.shrinkable,
         style,
       ]}
     >
@@ -86,6 +88,8 @@ export function AppText({
 }
 
 const styles = StyleSheet.create({
+  // A browser otherwise keeps flexible text as wide as its longest word.
+  shrinkable: { minWidth: 0 },
   underline: {
     textDecorationLine: 'underline',
     textDecorationColor: colors.amber,
