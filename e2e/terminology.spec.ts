@@ -11,6 +11,7 @@ import {
   seedGlossary,
   WELDING,
 } from './support/glossaries';
+import { getTranslator } from './support/translations';
 
 /** `person` has the glossary "Dock 3" open, with the terms for welding and deck. */
 const test = base.extend<{ person: Person }>({
@@ -26,6 +27,26 @@ const test = base.extend<{ person: Person }>({
   },
 });
 
+/** Two seconds of 16 kHz 16-bit audio. */
+const TURN_BYTE_COUNT = 64_000;
+
+/** Opens the face-to-face screen, and returns a function that records a turn on the Korean half. */
+async function openFaceToFace(page: Page): Promise<() => Promise<void>> {
+  let sentByteCount = 0;
+  page.on('websocket', (socket) =>
+    socket.on('framesent', ({ payload }) => (sentByteCount += payload.length)),
+  );
+  await page.goto('/face-to-face');
+
+  return async () => {
+    const t = getTranslator('ko');
+    const koreanHalf = page.getByTestId('half-facing');
+    await koreanHalf.getByRole('button', { name: t('interpreter.controls.speak'), exact: true }).click();
+    await expect.poll(() => sentByteCount).toBeGreaterThan(TURN_BYTE_COUNT);
+    await koreanHalf.getByRole('button', { name: t('interpreter.controls.finish') }).click();
+  };
+}
+
 async function chooseMenuAction(page: Page, name: string) {
   await getButton(page, 'More').click();
   await getButton(page, name).click();
@@ -40,20 +61,21 @@ test('an active term appears in the translation', { tag: '@acceptance-06' }, asy
   await addTerm(page, '용접', 'welding');
   await expect(page.getByTestId('term')).toBeVisible();
 
-  await page.goto('/face-to-face');
-  await speakKorean(page);
+  const speakKorean = await openFaceToFace(page);
+  await speakKorean();
 
   await expect(page.getByTestId('half-own').getByText(/^\[en\].*welding/)).toBeVisible();
 });
 
 test('a term added during a session applies before it has synced', async ({ createPerson }) => {
-  const { page } = await createPerson({ language: 'en', microphone: 'ko', path: '/face-to-face' });
+  const { page } = await createPerson({ language: 'en', microphone: 'ko', path: null });
+  const speakKorean = await openFaceToFace(page);
   await page.route('**/sync/changes', (route) => route.abort());
   await getButton(page, 'Terminology').click();
   await addTerm(page, 'welding', '용접');
   await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
 
-  await speakKorean(page);
+  await speakKorean();
 
   await expect(
     page.getByTestId('half-own').getByTestId('underlined-text').filter({ hasText: 'welding' }),
@@ -63,13 +85,13 @@ test('a term added during a session applies before it has synced', async ({ crea
 test('a glossary turned off during a session no longer applies', async ({ createPerson }) => {
   const { page, api } = await createPerson({ language: 'en', microphone: 'ko', path: null });
   await seedGlossary(api, 'Dock 3', [WELDING]);
-  await page.goto('/face-to-face');
+  const speakKorean = await openFaceToFace(page);
   await getButton(page, 'Terminology').click();
   await page.getByRole('switch', { name: 'Use Dock 3' }).click();
   await page.keyboard.press('Escape');
   await expect.poll(() => fetchServerRecords(api)).toMatchObject({ glossaries: [{ active: false }] });
 
-  await speakKorean(page);
+  await speakKorean();
 
   await expect(page.getByTestId('half-own').getByText(/^\[en\].*용접/)).toBeVisible();
 });
@@ -140,7 +162,7 @@ test('an import names the rejected rows and stores the others', async ({ person:
 
   await getButton(page, 'Import 1 term').click();
 
-  await expect(page.getByText('3 terms')).toBeVisible();
+  await expect(page.getByText('3 terms', { exact: true })).toBeVisible();
 });
 
 test('pasted rows import once their languages are swapped', async ({ person: { page } }) => {
