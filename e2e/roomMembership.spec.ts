@@ -49,7 +49,7 @@ test('a link takes a new visitor through onboarding into the room', async ({
   const room = await createRoom(await createAccount());
   const visitor = await createDevice({ path: `/join/${room.code}` });
   await visitor.page.getByRole('button', { name: visitor.t('common.continue') }).click();
-  await visitor.page.getByRole('button', { name: visitor.t('accuracy.confirm') }).click();
+  await visitor.page.getByRole('button', { name: visitor.t('onboarding.accept') }).click();
   await confirmJoin(visitor, 'Nok');
   await expect(getTalkButton(visitor)).toBeVisible();
 });

@@ -23,6 +23,10 @@ interface RoomConnectionOptions {
   onRefusal: (errorCode: string) => void;
 }
 
+export function getRoomSocketPath(roomId: string, lastUtteranceId: string | null): string {
+  return `/rooms/${roomId}/socket${lastUtteranceId ? `?after=${lastUtteranceId}` : ''}`;
+}
+
 /** Keeps one room socket open: detects a dead connection, reconnects with backoff and resumes. */
 export class RoomConnection {
   private socket: RoomSocket | null = null;

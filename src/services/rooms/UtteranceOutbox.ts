@@ -1,8 +1,7 @@
-import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 
 import { getErrorCode } from '../../api/ApiError';
-import type { SendUtteranceMessage } from '../../api/generated';
+import type { RoomServerMessage, SendUtteranceMessage } from '../../api/generated';
 import { LANGUAGE_CODES, type LanguageCode } from '../../constants/languages';
 import { toDurationMs } from '../audio/pcm';
 
@@ -28,6 +27,7 @@ interface Recording {
 }
 
 interface UtteranceOutboxOptions {
+  createId: () => string;
   transcribe: (samples: Int16Array, language: LanguageCode) => Promise<string>;
   translate: (text: string, source: LanguageCode) => Promise<Translations>;
   send: (message: SendUtteranceMessage) => void;
@@ -55,11 +55,11 @@ export class UtteranceOutbox {
   }
 
   addText(text: string, sourceLang: LanguageCode, durationMs = 0): void {
-    this.append({ id: randomUUID(), sourceLang, text, durationMs });
+    this.append({ id: this.options.createId(), sourceLang, text, durationMs });
   }
 
   addRecording(recording: Recording, sourceLang: LanguageCode): void {
-    const id = randomUUID();
+    const id = this.options.createId();
     this.recordings.set(id, recording);
     this.append({ id, sourceLang, text: null, durationMs: toDurationMs(recording.samples.length) });
   }
@@ -88,9 +88,15 @@ export class UtteranceOutbox {
     }
   }
 
-  reject(id: string, errorCode: string): void {
-    this.sentIds.delete(id);
-    this.update(id, { errorCode });
+  handleMessage(message: RoomServerMessage): void {
+    if (message.type === 'backlog') {
+      this.remove(message.utterances.map(({ id }) => id));
+    } else if (message.type === 'utterance') {
+      this.remove([message.utterance.id]);
+    } else if (message.type === 'rejected') {
+      this.sentIds.delete(message.utteranceId);
+      this.update(message.utteranceId, { errorCode: message.code });
+    }
   }
 
   retry(id: string): void {

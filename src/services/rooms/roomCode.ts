@@ -2,7 +2,7 @@ export const ROOM_CODE_LENGTH = 6;
 
 // The code alphabet omits 0, O, 1 and I, which are easily confused.
 const NON_CODE_CHARACTERS = /[^A-HJ-NP-Z2-9]/g;
-const CODE_IN_LINK = /\/join\/([A-HJ-NP-Z2-9]{6})(?![A-Z0-9])/;
+const CODE_IN_LINK = /\/JOIN\/([A-HJ-NP-Z2-9]{6})(?![A-Z0-9])/;
 
 /**
  * Returns the code characters in `input`: typed text in any case and spacing, or pasted text that

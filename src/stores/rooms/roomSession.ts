@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import { AppState } from 'react-native';
 import { z } from 'zod';
 
@@ -7,7 +8,7 @@ import type { LanguageCode } from '../../constants/languages';
 import { transcribeSamples } from '../../services/audio';
 import { EchoFilter } from '../../services/rooms/echoFilter';
 import { listSpokenTexts, listTargetLanguages } from '../../services/rooms/listeners';
-import { RoomConnection } from '../../services/rooms/RoomConnection';
+import { getRoomSocketPath, RoomConnection } from '../../services/rooms/RoomConnection';
 import {
   pendingUtteranceSchema,
   UtteranceOutbox,
@@ -60,14 +61,10 @@ async function translateForListeners(text: string, source: LanguageCode): Promis
 
 function handleMessage({ outbox, echoFilter }: RoomSession, message: RoomServerMessage): void {
   const { room } = useRoomStore.getState();
-  if (message.type === 'backlog') {
-    outbox.remove(message.utterances.map(({ id }) => id));
-  } else if (message.type === 'utterance' && room) {
-    outbox.remove([message.utterance.id]);
+  if (message.type === 'utterance' && room) {
     echoFilter.recordTranslations(listSpokenTexts(room, message.utterance));
-  } else if (message.type === 'rejected') {
-    outbox.reject(message.utteranceId, message.code);
   }
+  outbox.handleMessage(message);
   useRoomStore.setState((state) => reduceRoomMessage(state, message));
   messages.emit(message);
 }
@@ -104,7 +101,7 @@ function createSession(roomId: string, userId: string): RoomSession {
 
   const connection = new RoomConnection({
     openSocket: (lastUtteranceId) =>
-      openSocket(`/rooms/${roomId}/socket${lastUtteranceId ? `?after=${lastUtteranceId}` : ''}`),
+      openSocket(getRoomSocketPath(roomId, lastUtteranceId)),
     onMessage: (message) => handleMessage(newSession, message),
     onStatusChange(status) {
       useRoomStore.setState({ status });
@@ -113,6 +110,7 @@ function createSession(roomId: string, userId: string): RoomSession {
     onRefusal: (refusalCode) => useRoomStore.setState({ refusalCode, speakingUserIds: [] }),
   });
   const outbox = new UtteranceOutbox({
+    createId: randomUUID,
     transcribe: async (samples, language) =>
       (await transcribeSamples(samples, { languages: [language], roomId })).text,
     translate: translateForListeners,
