@@ -2,7 +2,13 @@ import type { ParticipantResponse, RoomResponse, RoomUtterance } from '../../src
 import type { LanguageCode } from '../../src/constants/languages';
 
 export function buildParticipant(userId: string, language: LanguageCode): ParticipantResponse {
-  return { userId, displayName: userId, language, role: userId === 'host' ? 'host' : 'member', isPresent: true };
+  return {
+    userId,
+    displayName: userId,
+    language,
+    role: userId === 'host' ? 'host' : 'member',
+    isPresent: true,
+  };
 }
 
 export function buildRoom(fields: Partial<RoomResponse> = {}): RoomResponse {

@@ -90,6 +90,7 @@ async def preview_room(context: AppContext, room_id: UUID) -> RoomPreview:
         title=room.title,
         type=room.type,
         host_name=next(item.display_name for item in room.participants if item.role == "host"),
+        host_plan=room.host_plan,
         languages=list(dict.fromkeys(item.language for item in room.participants)),
     )
 

@@ -97,6 +97,7 @@ class RoomPreview(ApiModel):
     title: str
     type: RoomType
     host_name: str
+    host_plan: Plan
     languages: list[LanguageCode]
 
 

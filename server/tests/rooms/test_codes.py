@@ -44,6 +44,7 @@ async def test_preview_names_the_room_and_its_host(user, room):
         "title": "Safety meeting",
         "type": "group",
         "hostName": "민수",
+        "hostPlan": "free",
         "languages": ["ko"],
     }
 

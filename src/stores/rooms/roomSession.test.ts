@@ -68,7 +68,10 @@ describe('sending', () => {
   it('translates once for each distinct listener language, the absent host included', async () => {
     const absentHost = { ...buildParticipant('host', 'ko'), isPresent: false };
     const others = [buildParticipant('a', 'th'), buildParticipant('b', 'th'), buildParticipant('c', 'en')];
-    await connectToRoom({ id: 'meeting', participants: [absentHost, buildParticipant('member', 'en'), ...others] });
+    await connectToRoom({
+      id: 'meeting',
+      participants: [absentHost, buildParticipant('member', 'en'), ...others],
+    });
     sendText('Hello');
     await flushPromises();
     expect(jest.mocked(translateText).mock.calls).toMatchObject([

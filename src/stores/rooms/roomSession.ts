@@ -100,8 +100,7 @@ function createSession(roomId: string, userId: string): RoomSession {
   }
 
   const connection = new RoomConnection({
-    openSocket: (lastUtteranceId) =>
-      openSocket(getRoomSocketPath(roomId, lastUtteranceId)),
+    openSocket: (lastUtteranceId) => openSocket(getRoomSocketPath(roomId, lastUtteranceId)),
     onMessage: (message) => handleMessage(newSession, message),
     onStatusChange(status) {
       useRoomStore.setState({ status });

@@ -63,9 +63,10 @@ export function selectIsWritable(state: RoomState): boolean {
   return state.room?.state === 'open' && state.refusalCode === null && !!selectOwnParticipant(state);
 }
 
-/** An ended or left room stays readable; any other refusal hides it. */
-export function selectVisibleRoom({ room, refusalCode }: RoomState): RoomResponse | null {
-  return refusalCode === null || refusalCode === 'room_ended' || refusalCode === 'room_left' ? room : null;
+/** The room shows once its backlog has arrived. An ended or left room stays; any other refusal hides it. */
+export function selectVisibleRoom({ room, status, refusalCode }: RoomState): RoomResponse | null {
+  const isReadable = refusalCode === null || refusalCode === 'room_ended' || refusalCode === 'room_left';
+  return isReadable && status !== 'connecting' ? room : null;
 }
 
 export function setDraft(draft: string): void {

@@ -13,6 +13,10 @@ import type { OpenOverlay } from '../roomOverlay';
 
 const FLAG_SIZE = 38;
 
+function isOwn({ userId }: ParticipantResponse): boolean {
+  return userId === getCurrentUserId();
+}
+
 function ParticipantAvatar({
   participant,
   onPress,
@@ -22,7 +26,7 @@ function ParticipantAvatar({
 }) {
   const { t } = useTranslation();
   const isSpeaking = useRoomStore((state) => state.speakingUserIds.includes(participant.userId));
-  const name = participant.userId === getCurrentUserId() ? t('common.you') : participant.displayName;
+  const name = isOwn(participant) ? t('common.you') : participant.displayName;
   return (
     <Touchable
       accessibilityLabel={`${name}, ${t(`languages.${participant.language}`)}`}
@@ -34,6 +38,7 @@ function ParticipantAvatar({
       </View>
       <AppText
         variant="caption"
+        language={isOwn(participant) ? undefined : participant.language}
         align="center"
         numberOfLines={1}
         maxFontSizeMultiplier={1.3}
@@ -48,8 +53,10 @@ function ParticipantAvatar({
 /** The user comes first, and their flag changes their language. */
 export function ParticipantStrip({ room, openOverlay }: { room: RoomResponse; openOverlay: OpenOverlay }) {
   const { t } = useTranslation();
-  const isOwn = ({ userId }: ParticipantResponse) => userId === getCurrentUserId();
-  const participants = [...room.participants].sort((left, right) => +isOwn(right) - +isOwn(left));
+  const participants = [
+    ...room.participants.filter(isOwn),
+    ...room.participants.filter((other) => !isOwn(other)),
+  ];
   return (
     <View style={styles.strip}>
       <ScrollView

@@ -66,7 +66,7 @@ export function JoinRoomSheet({ code, preview, onClose, onJoined }: JoinRoomShee
       footer={<Button label={buttonLabel} isLoading={isRunning} onPress={submitForm} />}
     >
       {isFull ? (
-        <RoomFullState />
+        <RoomFullState canHostUpgrade={room.hostPlan === 'free'} />
       ) : (
         <>
           <ListRow

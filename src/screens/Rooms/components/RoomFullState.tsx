@@ -6,7 +6,7 @@ import { colors } from '../../../constants/theme';
 import { PlusBenefits } from './PlusBenefits';
 
 /** What a member sees when the room has no capacity left. The host is never refused. */
-export function RoomFullState() {
+export function RoomFullState({ canHostUpgrade = true }: { canHostUpgrade?: boolean }) {
   const { t } = useTranslation();
   return (
     <View accessibilityRole="alert">
@@ -16,7 +16,7 @@ export function RoomFullState() {
         title={t('rooms.full.title')}
         message={t('rooms.full.message')}
       />
-      <PlusBenefits feature="capacity" isHost={false} />
+      {canHostUpgrade && <PlusBenefits feature="capacity" isHost={false} />}
     </View>
   );
 }
