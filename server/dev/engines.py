@@ -6,6 +6,7 @@ from dev.fakes.behavior import FakeControls
 from dev.fakes.call_media import FakeCallMedia
 from dev.fakes.companion import FakeCompanion
 from dev.fakes.mailer import FakeMailer
+from dev.fakes.receipt_verifier import FakeReceiptVerifier
 from dev.fakes.song_maker import FakeSongMaker
 from dev.fakes.speech_to_text import FakeSpeechToText
 from dev.fakes.summarizer import FakeSummarizer
@@ -23,6 +24,7 @@ from maju.engines.interpretation_factory import (
 )
 from maju.engines.janus import create_call_media
 from maju.engines.mailer import create_mailer
+from maju.engines.store_receipt_verifier import create_receipt_verifier
 from maju.settings import Settings
 
 
@@ -33,6 +35,7 @@ def create_development_engines(settings: Settings) -> Engines:
     has_real_speech = settings.tts_url or settings.llm_url
     return Engines(
         mailer=create_mailer(settings) or FakeMailer(controls),
+        receipt_verifier=create_receipt_verifier(settings) or FakeReceiptVerifier(controls),
         call_media=create_call_media(settings) or FakeCallMedia(controls),
         speech_to_text=create_speech_to_text(settings) if settings.stt_url else FakeSpeechToText(controls),
         translator=ChatTranslator(chat_client) if chat_client else FakeTranslator(controls),

@@ -3,6 +3,7 @@
 from typing import Any
 
 from maju.accounts.router import router as accounts_router
+from maju.billing.router import router as billing_router
 from maju.calls.router import router as calls_router
 from maju.calls.schemas import CallClientMessage, CallServerMessage
 from maju.companion.router import router as companion_router
@@ -20,6 +21,7 @@ from maju.sync.router import router as sync_router
 
 ROUTERS = [
     accounts_router,
+    billing_router,
     calls_router,
     companion_router,
     file_content_router,

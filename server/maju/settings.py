@@ -3,7 +3,7 @@
 from pathlib import Path
 from typing import Annotated, Literal, TypeVar
 
-from pydantic import BeforeValidator, Field, SecretStr, ValidationError
+from pydantic import BeforeValidator, Field, FilePath, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 from maju.engines.settings import VOXCPM2_LANGUAGES, TranscriberEndpoint, TranscriptionProtocol
@@ -83,6 +83,17 @@ class Settings(BaseSettings):
     # Songs
     song_url: str | None = None
     song_api_key: SecretStr | None = None
+
+    # Plus
+    store_application_id: str = "app.maju.interpreter"
+    store_product_id: str = "maju_plus_monthly"
+    store_allows_test_purchases: bool = False
+    app_store_key_path: FilePath | None = None
+    app_store_key_id: str | None = None
+    app_store_issuer_id: str | None = None
+    # Apple Root CA - G3
+    app_store_root_sha256: str = "63343abfb89a6a03ebb57e9b3f5fa7be7c4f5c756f3017b3a8c488c3653e9179"
+    google_play_key_path: FilePath | None = None
 
 
 SettingsType = TypeVar("SettingsType", bound=Settings)

@@ -1,6 +1,7 @@
 """Imports every model, so that metadata describes the whole schema."""
 
 import maju.accounts.models
+import maju.billing.models
 import maju.calls.models
 import maju.companion.models
 import maju.conversations.models

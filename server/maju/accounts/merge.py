@@ -11,6 +11,7 @@ from maju.accounts.service import hash_refresh_token, lock_active_user
 from maju.context import AppContext
 from maju.errors import ApiError, NotFoundError
 from maju.rooms.accounts import transfer_rooms
+from maju.rooms.service import apply_plan_change
 from maju.sync.merge import merge_records
 from maju.tables import metadata
 
@@ -73,3 +74,4 @@ async def merge_guest(context: AppContext, account_id: UUID, guest_refresh_token
             await reassign_rows(session, column, guest.id, account.id)
         if guest.plan == "plus":
             account.plan, guest.plan = "plus", "free"
+            await apply_plan_change(session, account.id)

@@ -7,8 +7,8 @@ from typing import Any
 import jwt
 from cryptography import x509
 from cryptography.exceptions import InvalidSignature, UnsupportedAlgorithm
-from cryptography.hazmat.primitives.asymmetric.ec import EllipticCurvePublicKey
 from cryptography.hazmat.primitives.hashes import SHA256
+from cryptography.hazmat.primitives.serialization import Encoding, PublicFormat
 
 from maju.engines.receipt_verifier import InvalidReceiptError
 
@@ -36,10 +36,8 @@ def verify_signed_data(token: str, root_sha256: str) -> dict[str, Any]:
             x509.load_der_x509_certificate(base64.b64decode(item)) for item in encoded_chain
         )
         verify_chain(leaf, intermediate, root, root_sha256)
-        public_key = leaf.public_key()
-        if not isinstance(public_key, EllipticCurvePublicKey):
-            raise InvalidReceiptError("the signing key is not an elliptic curve key")
-        claims = jwt.decode(token, public_key, algorithms=["ES256"])
+        public_key = leaf.public_key().public_bytes(Encoding.PEM, PublicFormat.SubjectPublicKeyInfo)
+        claims = jwt.decode(token, jwt.Key.load(public_key, "ES256"), ["ES256"])
         signed_at = datetime.fromtimestamp(claims["signedDate"] / 1000, UTC)
     except VERIFICATION_ERRORS as error:
         raise InvalidReceiptError(f"signed data failed verification with {type(error).__name__}") from error

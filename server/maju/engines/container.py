@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from maju.engines.call_media import CallMedia
 from maju.engines.companion import Companion
 from maju.engines.mailer import Mailer
+from maju.engines.receipt_verifier import ReceiptVerifier
 from maju.engines.song_maker import SongMaker
 from maju.engines.speech_to_text import SpeechToText
 from maju.engines.summarizer import Summarizer
@@ -22,3 +23,4 @@ class Engines:
     song_maker: SongMaker | None
     call_media: CallMedia | None
     mailer: Mailer | None
+    receipt_verifier: ReceiptVerifier | None

@@ -12,6 +12,7 @@ from maju.engines.interpretation_factory import (
 )
 from maju.engines.janus import create_call_media
 from maju.engines.mailer import create_mailer
+from maju.engines.store_receipt_verifier import create_receipt_verifier
 from maju.settings import Settings
 
 
@@ -19,6 +20,7 @@ def create_engines(settings: Settings) -> Engines:
     chat_client = create_chat_client(settings)
     return Engines(
         mailer=create_mailer(settings),
+        receipt_verifier=create_receipt_verifier(settings),
         call_media=create_call_media(settings),
         speech_to_text=create_speech_to_text(settings),
         translator=ChatTranslator(chat_client),

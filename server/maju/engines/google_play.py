@@ -50,7 +50,7 @@ class AccountIdentifiers(StoreModel):
 
 class SubscriptionPurchase(StoreModel):
     subscription_state: str
-    line_items: list[LineItem] = []
+    line_items: tuple[LineItem, ...] = ()
     acknowledgement_state: str | None = None
     linked_purchase_token: str | None = None
     test_purchase: dict[str, object] | None = None

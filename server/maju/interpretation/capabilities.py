@@ -13,8 +13,8 @@ def describe_capabilities(engines: Engines) -> Capabilities:
     }
     features = OptionalFeatures(
         songs=engines.song_maker is not None,
-        calls=False,
+        calls=engines.call_media is not None,
         email=engines.mailer is not None,
-        billing=False,
+        billing=engines.receipt_verifier is not None,
     )
     return Capabilities(languages=languages, features=features)

@@ -3,6 +3,7 @@
 from datetime import timedelta
 
 from maju.accounts.tasks import purge_account, purge_expired_email_challenges, requeue_account_purges
+from maju.billing.tasks import recheck_due_subscriptions
 from maju.calls.tasks import remove_expired_call_members
 from maju.companion.tasks import extract_user_memories, queue_missed_extractions
 from maju.conversations.tasks import enqueue_waiting_summaries, summarize_conversation
@@ -30,6 +31,7 @@ PERIODIC_JOBS: dict[PeriodicJob, timedelta] = {
     queue_missed_extractions: timedelta(minutes=1),
     purge_consumed_messages: timedelta(minutes=10),
     purge_expired_rate_windows: timedelta(minutes=10),
+    recheck_due_subscriptions: timedelta(minutes=1),
     record_scheduler_run: timedelta(seconds=30),
     release_timed_out_participants: timedelta(seconds=30),
     remove_expired_call_members: timedelta(seconds=30),

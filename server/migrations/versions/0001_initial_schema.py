@@ -210,6 +210,23 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_stored_files_owner_id"), "stored_files", ["owner_id"], unique=False)
     op.create_table(
+        "subscriptions",
+        sa.Column("store", sa.Text(), nullable=False),
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.Column("is_replaced", sa.Boolean(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("checked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("next_check_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_subscriptions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("store", "id", name=op.f("pk_subscriptions")),
+    )
+    op.create_index(op.f("ix_subscriptions_next_check_at"), "subscriptions", ["next_check_at"], unique=False)
+    op.create_index(op.f("ix_subscriptions_user_id"), "subscriptions", ["user_id"], unique=False)
+    op.create_table(
         "sync_counters",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("last_version", sa.BigInteger(), nullable=False),
@@ -517,6 +534,7 @@ def downgrade() -> None:
     op.drop_table("word_chain_games")
     op.drop_table("tombstones")
     op.drop_table("sync_counters")
+    op.drop_table("subscriptions")
     op.drop_table("stored_files")
     op.drop_table("rooms")
     op.drop_table("riddle_games")

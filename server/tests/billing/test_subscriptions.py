@@ -164,6 +164,7 @@ async def test_store_outage_keeps_plus_for_a_day(
 async def test_purchase_raises_the_capacity_of_an_open_room_at_once(user, google_play, server_address):
     google_play.set_purchase(TOKEN, user.id)
     async with open_room_socket(server_address, user, await create_room(user)) as client:
+        await client.receive_message("ready")
         await submit_receipt(user)
         while client.room["hostPlan"] == "free":
             await client.receive_message("participants")

@@ -61,7 +61,10 @@ class CertificateChain:
             for item in self.certificates
         ]
         return jwt.encode(
-            {"signedDate": get_timestamp_ms(), **claims}, self.signing_key, "ES256", {"x5c": x5c}
+            {"signedDate": get_timestamp_ms(), **claims},
+            jwt.Key.load(self.signing_key, "ES256"),
+            "ES256",
+            {"x5c": x5c},
         )
 
 
@@ -100,7 +103,10 @@ class MockAppStore:
     def _handle_request(self, request):
         token = request.headers["Authorization"].removeprefix("Bearer ")
         claims = jwt.decode(
-            token, self._api_key.public_key(), ["ES256"], audience="appstoreconnect-v1", issuer="issuer"
+            token,
+            jwt.Key.load(self._api_key.public_key(), "ES256"),
+            audience="appstoreconnect-v1",
+            issuer="issuer",
         )
         assert (claims["bid"], request.url.path) == (PRODUCT.application_id, "/inApps/v1/subscriptions/1000")
         self.requested_hosts.append(request.url.host)

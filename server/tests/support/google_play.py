@@ -63,7 +63,9 @@ class MockGooglePlay:
 
     def _issue_token(self, request):
         [assertion] = parse_qs(request.content.decode())["assertion"]
-        claims = jwt.decode(assertion, SERVICE_ACCOUNT_KEY.public_key(), ["RS256"], audience=TOKEN_URL)
+        claims = jwt.decode(
+            assertion, jwt.Key.load(SERVICE_ACCOUNT_KEY.public_key(), "RS256"), audience=TOKEN_URL
+        )
         assert claims["scope"] == "https://www.googleapis.com/auth/androidpublisher"
         self.token_request_count += 1
         return httpx.Response(200, json={"access_token": "access-token", "expires_in": 3_600})
