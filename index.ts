@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
 import { App } from './App';
+import { createStoreClient } from './src/services/billing/createStoreClient';
 import { createCrashReporter } from './src/services/crashReports/createCrashReporter';
 import type { Services } from './src/services/services';
 
@@ -12,6 +13,7 @@ if (!apiUrl) {
 
 const services: Services = {
   apiUrl: apiUrl.replace(/\/$/, ''),
+  store: createStoreClient(),
   crashReporter: createCrashReporter(),
 };
 

@@ -49,6 +49,7 @@ const MemoriesScreen = lazyScreen(() => import('../screens/Memories/MemoriesScre
 const LinkEmailScreen = lazyScreen(() => import('../screens/Settings/LinkEmailScreen'), 'LinkEmailScreen');
 const LicensesScreen = lazyScreen(() => import('../screens/Settings/LicensesScreen'), 'LicensesScreen');
 const CallScreen = lazyScreen(() => import('../screens/Call/CallScreen'), 'CallScreen');
+const PlusScreen = lazyScreen(() => import('../screens/Plus/PlusScreen'), 'PlusScreen');
 
 const Stack = createStackNavigator<RootStackParamList>();
 
@@ -77,6 +78,7 @@ export function RootNavigator() {
       <Stack.Screen name="LinkEmail" component={LinkEmailScreen} />
       <Stack.Screen name="Licenses" component={LicensesScreen} />
       <Stack.Screen name="Call" component={CallScreen} options={{ gestureEnabled: false }} />
+      <Stack.Screen name="Plus" component={PlusScreen} />
     </Stack.Navigator>
   );
 }

@@ -24,6 +24,7 @@ export const linking: LinkingOptions<RootStackParamList> = {
       FaceToFace: 'face-to-face',
       Simultaneous: 'listen',
       Call: 'rooms/:roomId/call',
+      Plus: 'plus',
       Room: 'rooms/:roomId',
       Memories: 'memories',
       Note: 'notes/:conversationId',

@@ -17,6 +17,7 @@ export type RootStackParamList = {
   FaceToFace: undefined;
   Simultaneous: undefined;
   Call: { roomId: string; kind: 'voice' | 'video' };
+  Plus: undefined;
   Room: { roomId: string };
   Memories: undefined;
   Note: { conversationId: string };

@@ -1,3 +1,4 @@
+import type { StoreClient } from './billing/types';
 import type { CrashReporter } from './crashReports/types';
 
 /** What an entry point hands to the app. The development entry substitutes its fakes here. */
@@ -5,6 +6,8 @@ export interface Services {
   /** The server's address, without a trailing slash. */
   apiUrl: string;
   crashReporter: CrashReporter;
+  /** Null in a browser, where Plus is not sold. */
+  store: StoreClient | null;
 }
 
 let currentServices: Services | null = null;

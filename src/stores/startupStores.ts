@@ -2,6 +2,7 @@
  * Stores that register themselves before the first screen: those that work in the background,
  * and those with a `wipe` or `transfer` step, which must run even if their screen never opened.
  */
+import './billingStore';
 import './capabilitiesStore';
 import './dialectStore';
 import './interpreterDraftStore';

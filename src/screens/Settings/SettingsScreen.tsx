@@ -7,6 +7,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { AboutSection } from './components/AboutSection';
 import { AccountCard } from './components/AccountCard';
 import { DataSection } from './components/DataSection';
+import { PlanRow } from './components/PlanRow';
 import { SpeechSection } from './components/SpeechSection';
 
 export function SettingsScreen() {
@@ -14,6 +15,7 @@ export function SettingsScreen() {
   return (
     <Screen isScrollable edges={['top']} header={<ScreenHeader title={t('tabs.settings')} />}>
       <AccountCard />
+      <PlanRow />
       <SpeechSection />
       <AboutSection />
       <DataSection />
