@@ -9,6 +9,7 @@ import type { LanguageCode } from '../../../constants/languages';
 import { colors, spacing } from '../../../constants/theme';
 import { getSpeechOutput, isRecognitionWeak, useCapabilitiesStore } from '../../../stores/capabilitiesStore';
 import { type CaptionLanguages, setCaptionLanguage } from '../../../stores/simultaneousSettingsStore';
+import { GlossaryButton } from '../../Glossary/components/GlossaryButton';
 import { useCaptionLanguages } from '../hooks/useCaptionLanguages';
 
 function LanguageChip({ side }: { side: keyof CaptionLanguages }) {
@@ -46,11 +47,13 @@ function LanguageChip({ side }: { side: keyof CaptionLanguages }) {
 }
 
 export function LanguageRow() {
+  const { source, target } = useCaptionLanguages();
   return (
     <View style={styles.row}>
       <LanguageChip side="source" />
       <Icon name="arrow-forward" size={16} color={colors.textMuted} />
       <LanguageChip side="target" />
+      <GlossaryButton languages={{ sourceLang: source, targetLang: target }} />
     </View>
   );
 }
