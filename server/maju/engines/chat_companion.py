@@ -13,7 +13,8 @@ from maju.engines.token_budget import take_within_budget, truncate_text
 from maju.languages import ENGLISH_NAMES, LanguageCode
 
 REPLY_TOKENS = 700
-GAME_TOKENS = 700
+# Holds the longest riddle that its schema allows, at one token per character.
+GAME_TOKENS = 1_000
 MAX_EXTRACTION_TOKENS = 2_000
 EXTRACTION_TIMEOUT_SECONDS = 60
 RECENT_WORD_COUNT = 40
