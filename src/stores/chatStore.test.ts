@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { buildExchange, buildMessage } from '../../test/companionRecords';
 import { installFakeHttp, type Reply } from '../../test/fakeHttp';
+import { buildMemory } from '../../test/syncRecords';
 import { ApiError } from '../api/ApiError';
 import { streamReply } from '../services/companion/streamReply';
 import {
@@ -15,11 +16,11 @@ import {
   useChatStore,
 } from './chatStore';
 import { restoreSession, startSession } from './sessionStore';
+import { createRecords } from './syncStore';
 import { resetUserStores } from './userStores';
 
 jest.mock('../services/companion/streamReply');
 jest.mock('./memoryExtraction');
-jest.mock('./syncStore', () => ({ loadRecords: async () => [] }));
 
 async function startNewUser(): Promise<void> {
   await startSession({ userId: randomUUID(), token: 'token', refreshToken: 'refresh' });
@@ -45,6 +46,23 @@ beforeEach(async () => {
     .mockReset()
     .mockImplementation(async ({ id }) => buildExchange(10, { id }));
   await startNewUser();
+});
+
+afterEach(resetUserStores);
+
+test('a memory change reaches the server before the next message', async () => {
+  const events: string[] = [];
+  installFakeHttp(async ({ route }) => {
+    await new Promise(setImmediate);
+    events.push(route);
+    return route === 'POST /sync/changes' ? { status: 200, body: { refusals: [] } } : 'network';
+  });
+  jest.mocked(streamReply).mockImplementation(async () => buildExchange(events.push('message')));
+  await createRecords('memories', [buildMemory()]);
+
+  await sendMessage('Hello');
+
+  expect(events.slice(0, events.indexOf('message'))).toContain('POST /sync/changes');
 });
 
 test('an answered message moves from the outgoing messages to the history', async () => {

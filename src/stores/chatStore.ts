@@ -18,7 +18,7 @@ import { streamReply } from '../services/companion/streamReply';
 import { announce } from '../services/feedback/announce';
 import { showToast } from '../services/feedback/toasts';
 import { scheduleExtraction } from './memoryExtraction';
-import { loadRecords } from './syncStore';
+import { loadRecords, synchronize, useSyncStore } from './syncStore';
 import { getCurrentUserId, registerUserStore } from './userStores';
 
 export const MAX_MESSAGE_LENGTH = 5_000;
@@ -162,10 +162,17 @@ export async function retryMessage(messageId: string): Promise<void> {
   await requestReply(userId, { image: null, ...message });
 }
 
+/** A memory that was just deleted or edited must reach the server before the next prompt is built. */
+async function pushMemoryChanges(): Promise<void> {
+  if (useSyncStore.getState().batches.some(({ collection }) => collection === 'memories'))
+    await synchronize();
+}
+
 async function requestReply(userId: string, message: OutgoingMessage): Promise<void> {
   const { id, text, image } = message;
   updateChat(userId, { activeMessageId: id, replyText: '' });
   try {
+    await pushMemoryChanges();
     const now = new Date();
     const localDate = formatISO(now, { representation: 'date' });
     const lunarOccurrences = await getLunarOccurrences(await loadRecords('memories'), now);

@@ -77,7 +77,7 @@ async def _request_memories(
         UserStatement(row.text, row.local_date or row.created_at.date(), row.language) for row in messages
     ]
     query = " ".join(row.text for row in reversed(messages))
-    known = rank_memories(summaries, query, summaries[:LATEST_MEMORY_COUNT])[:MAX_KNOWN_MEMORY_COUNT]
+    known = rank_memories(summaries, query, summaries[:LATEST_MEMORY_COUNT], MAX_KNOWN_MEMORY_COUNT)
     try:
         with measure_stage("extraction"):
             proposals = await context.engines.companion.extract_memories(

@@ -70,17 +70,17 @@ def list_upcoming_memories(
 
 
 def rank_memories(
-    memories: Sequence[MemorySummary], query: str, prioritized: Sequence[MemorySummary]
+    memories: Sequence[MemorySummary], query: str, prioritized: Sequence[MemorySummary], max_count: int
 ) -> list[MemorySummary]:
     """Alternate between prioritized and the best matches of query, so that neither crowds out the other.
 
-    The remaining memories follow in their given order.
+    The remaining memories follow in their given order, up to max_count in all.
     """
     scores = score_texts(query, [memory.text for memory in memories])
     indexes = sorted(range(len(memories)), key=lambda index: -scores[index])
-    relevant = [memories[index] for index in indexes if scores[index] > 0]
+    relevant = [memories[index] for index in indexes[:max_count] if scores[index] > 0]
     alternating = [memory for pair in zip_longest(prioritized, relevant) for memory in pair if memory]
-    return list({memory.id: memory for memory in [*alternating, *memories]}.values())
+    return list({memory.id: memory for memory in [*alternating, *memories[:max_count]]}.values())[:max_count]
 
 
 def _clamp_date(year: int, month: int, day: int) -> date:

@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from maju.companion.memory_selection import MemorySummary, load_memory_summaries
 from maju.companion.models import MemoryMention
-from maju.companion.relevance import measure_coverage, strip_formatting
+from maju.companion.relevance import measure_coverage, strip_formatting, strip_formatting_of_texts
 from maju.engines.companion import MemoryProposal, StatedDate, UserStatement
 from maju.memories.dates import MemoryDate
 from maju.memories.models import Memory, Occasion
@@ -96,10 +96,11 @@ def _convert_date(stated: StatedDate, today: date) -> MemoryDate:
 def _find_same_subject(stated: StatedMemory, summaries: Sequence[MemorySummary]) -> UUID | None:
     """Find a repeat or correction that the model did not report."""
     text = strip_formatting(stated.text)
-    for summary in summaries:
+    summary_texts = strip_formatting_of_texts([summary.text for summary in summaries])
+    for summary, summary_text in zip(summaries, summary_texts, strict=True):
         if (summary.date is None) != (stated.date is None):
             continue
-        if strip_formatting(summary.text) == text:
+        if summary_text == text:
             return summary.id
         # "Sister's birthday" and "My sister's birthday" on one day are one occasion.
         if (

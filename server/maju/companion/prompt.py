@@ -85,7 +85,7 @@ def _select_memory_lines(source: PromptInput, token_budget: int) -> list[tuple[M
     upcoming = list_upcoming_memories(source.memories, occurrences, source.today)
     # The previous message names the topic of a short follow-up such as "And her age?".
     query = " ".join([source.message.text, *(message.text for message, _ in source.exchanges[:1])])
-    ranked = rank_memories(source.memories, query, upcoming)[:MAX_PROMPT_MEMORY_COUNT]
+    ranked = rank_memories(source.memories, query, upcoming, MAX_PROMPT_MEMORY_COUNT)
     lines = [
         (memory, _describe_memory(memory, occurrences.get(memory.id), source.today)) for memory in ranked
     ]

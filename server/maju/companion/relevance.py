@@ -9,7 +9,7 @@ import regex
 MAX_QUERY_TERM_COUNT = 64
 STEM_LENGTH = 5
 
-SEPARATOR_PATTERN = regex.compile(r"[\p{P}\n]")
+SEPARATOR_PATTERN = regex.compile(r"[\p{P}\p{S}\n]")
 RUN_PATTERN = regex.compile(
     r"(?P<hangul>\p{Hangul}+)"
     r"|(?P<ideographic>[\p{Han}\p{Hiragana}\p{Katakana}ー]+)"
@@ -38,7 +38,7 @@ def extract_terms(text: str) -> list[str]:
 
 def score_texts(query: str, texts: Sequence[str]) -> list[float]:
     """Score each of `texts` by the terms that it shares with `query`; a rarer term weighs more."""
-    folded_texts = [_fold_text(text) for text in texts]
+    folded_texts = _fold_texts(texts)
     scores = [0.0] * len(texts)
     for term in extract_terms(query)[:MAX_QUERY_TERM_COUNT]:
         matching_indexes = [index for index, text in enumerate(folded_texts) if term in text]
@@ -56,13 +56,25 @@ def measure_coverage(text: str, containing_text: str) -> float:
 
 
 def strip_formatting(text: str) -> str:
-    """Return only the letters, marks and digits of `text`, case-folded, for equality checks."""
-    return regex.sub(r"[^\p{L}\p{M}\p{N}]", "", _fold_text(text))
+    """Return text without case, spacing, punctuation and symbols, for equality checks."""
+    return strip_formatting_of_texts([text])[0]
+
+
+def strip_formatting_of_texts(texts: Sequence[str]) -> list[str]:
+    return ["".join(text.split()) for text in _fold_texts(texts)]
 
 
 def _fold_text(text: str) -> str:
-    """Every word of the result follows a space."""
-    return " " + SEPARATOR_PATTERN.sub(" ", unicodedata.normalize("NFC", text).casefold())
+    return _fold_texts([text])[0]
+
+
+def _fold_texts(texts: Sequence[str]) -> list[str]:
+    """Case-fold texts so that every word follows a space.
+
+    One pass over the joined texts is several times faster than one per text. Stored text has no NUL.
+    """
+    joined_text = "".join(f" {text}\0" for text in texts)
+    return SEPARATOR_PATTERN.sub(" ", unicodedata.normalize("NFC", joined_text).casefold()).split("\0")[:-1]
 
 
 def _split_ngrams(run: str, length: int) -> list[str]:

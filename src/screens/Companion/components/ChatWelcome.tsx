@@ -5,7 +5,7 @@ import { AppText } from '../../../components/AppText';
 import { ListRow } from '../../../components/ListRow';
 import { Orb } from '../../../components/Orb';
 import { colors, radii, spacing, withOpacity } from '../../../constants/theme';
-import { sendMessage } from '../../../stores/chatStore';
+import { sendMessage, setDraftText } from '../../../stores/chatStore';
 
 const STARTERS = [
   { name: 'day', icon: 'sunny', color: colors.amber },
@@ -15,6 +15,13 @@ const STARTERS = [
 
 export function ChatWelcome() {
   const { t } = useTranslation();
+
+  function startChat(name: (typeof STARTERS)[number]['name']) {
+    // Extraction reads only the user's messages, so the occasion and its date must be in one sentence.
+    if (name === 'date') setDraftText(t('companion.welcome.dateDraft'));
+    else void sendMessage(t(`companion.welcome.${name}`));
+  }
+
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       <View style={styles.halo}>
@@ -33,7 +40,7 @@ export function ChatWelcome() {
           icon={icon}
           iconColor={color}
           trailing={null}
-          onPress={() => sendMessage(t(`companion.welcome.${name}`))}
+          onPress={() => startChat(name)}
         />
       ))}
     </ScrollView>
