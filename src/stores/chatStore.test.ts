@@ -39,6 +39,11 @@ function buildPage(sequences: number[], hasOlder = false): Reply {
   return { status: 200, body: { messages: sequences.map((sequence) => buildMessage(sequence)), hasOlder } };
 }
 
+/** The sync store's requests fail, as they do offline. */
+function serveMessagePages(getPage: () => Reply | Promise<Reply>): void {
+  installFakeHttp(({ route }) => (route.startsWith('GET /companion/messages') ? getPage() : 'network'));
+}
+
 beforeEach(async () => {
   installFakeHttp(() => 'network');
   jest
@@ -118,7 +123,7 @@ test('a reply that arrives after the user changed is dropped', async () => {
 });
 
 test('a slow refresh keeps an exchange that finished meanwhile', async () => {
-  installFakeHttp(async () => {
+  serveMessagePages(async () => {
     await sendMessage('Hello');
     return buildPage([1, 2]);
   });
@@ -130,7 +135,7 @@ test('a slow refresh keeps an exchange that finished meanwhile', async () => {
 
 test('an older page is put before the history', async () => {
   const pages = [buildPage([3, 4], true), buildPage([1, 2])];
-  installFakeHttp(() => pages.shift()!);
+  serveMessagePages(() => pages.shift()!);
   await refreshMessages();
 
   await loadOlderMessages();
