@@ -172,7 +172,9 @@ export async function saveAsNote(): Promise<string | null> {
   await pauseListening();
   await pipeline.waitUntilIdle();
 
-  const lines = getState().captions.filter(({ text }) => text !== '');
+  const { captions } = getState();
+  if (captions.length === 0) setState({ elapsedMs: 0 });
+  const lines = captions.filter(({ text }) => text !== '');
   if (lines.length === 0) return null;
   const noteId = await saveConversation({
     mode: 'simultaneous',

@@ -34,9 +34,9 @@ function readOutput(outputs: Record<string, OnnxTensor>, name: string): Float32A
   return data;
 }
 
-export function createSileroDetector<Tensor>(
-  session: InferenceSession<Tensor>,
-  Tensor: TensorConstructor<NoInfer<Tensor>>,
+export function createSileroDetector<RuntimeTensor>(
+  session: InferenceSession<RuntimeTensor>,
+  Tensor: TensorConstructor<NoInfer<RuntimeTensor>>,
 ): VoiceDetector {
   const sampleRate = new Tensor(BigInt64Array.of(BigInt(SAMPLE_RATE)), []);
 
