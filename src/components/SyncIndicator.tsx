@@ -42,14 +42,14 @@ function RefusedIndicator() {
 function WaitingIndicator() {
   const { t } = useTranslation();
   const isOnline = useConnectivityStore((state) => state.isOnline);
-  const [isOverdue, setIsOverdue] = useState(false);
+  const [isShown, setIsShown] = useState(false);
   const [isOpen, setIsOpen] = useState(false);
   const [isSyncing, setIsSyncing] = useState(false);
 
   useEffect(() => {
-    const timer = setTimeout(() => setIsOverdue(true), ONLINE_DELAY_MS);
+    const timer = setTimeout(() => setIsShown(true), isOnline ? ONLINE_DELAY_MS : 0);
     return () => clearTimeout(timer);
-  }, []);
+  }, [isOnline]);
 
   async function retrySync() {
     setIsSyncing(true);
@@ -57,7 +57,7 @@ function WaitingIndicator() {
     setIsSyncing(false);
   }
 
-  if (isOnline && !isOverdue) {
+  if (!isShown) {
     return null;
   }
   return (

@@ -109,19 +109,11 @@ function useReminderText({ memory, day }: DateOccurrence): string | undefined {
     : t('memories.reminders.scheduledOnce', { date: firstDate, time });
 }
 
-/** "In 41 days · Lunar 1/15 · Every year" */
-function describeOccurrence(
-  { memory, daysUntil }: DateOccurrence,
-  language: LanguageCode,
-  t: TFunction,
-): string {
-  return [
-    formatCountdown(daysUntil, t),
-    memory.date.calendar !== 'solar' && formatMemoryDate(memory.date, language),
-    memory.recurring && t('memories.everyYear'),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+/** "In 41 days · Every year" and, on a second line, "Lunar 1/15" */
+function describeOccurrence({ memory, daysUntil }: DateOccurrence, language: LanguageCode, t: TFunction): string {
+  const countdown = formatCountdown(daysUntil, t);
+  const timing = memory.recurring ? `${countdown} · ${t('memories.everyYear')}` : countdown;
+  return memory.date.calendar === 'solar' ? timing : `${timing}\n${formatMemoryDate(memory.date, language)}`;
 }
 
 function formatCountdown(daysUntil: number, t: TFunction): string {

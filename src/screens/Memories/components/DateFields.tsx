@@ -64,7 +64,7 @@ export function DateFields({ form, showsErrors, onChange }: DateFieldsProps) {
         <AppText variant="label" color={colors.textSecondary}>
           {t('memories.editor.calendar')}
         </AppText>
-        <ChipRow>
+        <ChipRow isWrapping>
           {CALENDARS.map((calendar) => (
             <Chip
               key={calendar}
