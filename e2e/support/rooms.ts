@@ -103,3 +103,10 @@ export function sendUtterance(
   const utterance = { id: randomUUID(), sourceLang, text, translations, durationMs: 2_000 };
   return sendRoomMessage(account, room, { type: 'utterance', ...utterance });
 }
+
+/** Picks a file in the open files sheet. */
+export async function shareFile({ page, t }: Device, name: string, buffer: Buffer): Promise<void> {
+  const fileChooserEvent = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: t('rooms.files.share') }).click();
+  await (await fileChooserEvent).setFiles({ name, mimeType: 'application/octet-stream', buffer });
+}

@@ -17,7 +17,11 @@ jest.mock('expo-keep-awake');
 
 const Stack = createStackNavigator<RootStackParamList>();
 
-async function renderRoom(userId: string, fields: Partial<RoomResponse> = {}, utterances: RoomUtterance[] = []) {
+async function renderRoom(
+  userId: string,
+  fields: Partial<RoomResponse> = {},
+  utterances: RoomUtterance[] = [],
+) {
   const socket = new FakeRoomSocket();
   jest.mocked(openSocket).mockResolvedValue(socket as unknown as WebSocket);
   await loadUserStores(userId);

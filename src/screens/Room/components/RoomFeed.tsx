@@ -1,11 +1,13 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { RoomResponse, RoomUtterance } from '../../../api/generated';
+import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { spacing } from '../../../constants/theme';
+import { useScrollFollowing } from '../../../hooks/useScrollFollowing';
 import type { PendingUtterance } from '../../../services/rooms/UtteranceOutbox';
 import { selectOwnLanguage, useRoomStore } from '../../../stores/rooms/roomStore';
 import { ROOM_TYPE_APPEARANCES } from '../../Rooms/roomTypes';
@@ -14,8 +16,7 @@ import { UtteranceRow } from './UtteranceRow';
 
 type FeedItem = RoomUtterance | PendingUtterance;
 
-// The feed follows new lines unless the reader has scrolled up by this fraction of its height.
-const SCROLL_BEHAVIOR = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.3 };
+const BOTTOM_ALIGNED = { startRenderingFromBottom: true };
 
 function isRelayed(item: FeedItem | undefined): item is RoomUtterance {
   return item !== undefined && 'speakerId' in item;
@@ -58,13 +59,14 @@ export function RoomFeed(props: RoomFeedProps) {
   const utterances = useRoomStore((state) => state.utterances);
   const pendingUtterances = useRoomStore((state) => state.pendingUtterances);
   const language = useRoomStore(selectOwnLanguage);
-  const listRef = useRef<FlashListRef<FeedItem>>(null);
+  const { listRef, isFollowing, resumeFollowing, scrollHandlers } = useScrollFollowing<FeedItem>();
   const items = useMemo(() => [...utterances, ...pendingUtterances], [utterances, pendingUtterances]);
   const newestPendingId = pendingUtterances.at(-1)?.id;
 
+  const showOwnLine = useEffectEvent(resumeFollowing);
   useEffect(() => {
     if (newestPendingId) {
-      listRef.current?.scrollToEnd();
+      showOwnLine();
     }
   }, [newestPendingId]);
 
@@ -72,35 +74,49 @@ export function RoomFeed(props: RoomFeedProps) {
     return <EmptyFeed {...props} />;
   }
   return (
-    <FlashList
-      ref={listRef}
-      role="log"
-      accessibilityLabel={t('rooms.feed.title')}
-      tabIndex={0}
-      data={items}
-      extraData={language}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item, index }) => (
-        <View style={styles.row}>
-          {isRelayed(item) ? (
-            <UtteranceRow
-              utterance={item}
-              language={language}
-              isContinuation={hasSameSpeaker(item, items[index - 1])}
-            />
-          ) : (
-            <PendingUtteranceRow utterance={item} />
-          )}
-        </View>
+    <View style={styles.feed}>
+      <FlashList
+        ref={listRef}
+        role="log"
+        accessibilityLabel={t('rooms.feed.title')}
+        tabIndex={0}
+        data={items}
+        extraData={language}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item, index }) => (
+          <View style={styles.row}>
+            {isRelayed(item) ? (
+              <UtteranceRow
+                utterance={item}
+                language={language}
+                isContinuation={hasSameSpeaker(item, items[index - 1])}
+              />
+            ) : (
+              <PendingUtteranceRow utterance={item} />
+            )}
+          </View>
+        )}
+        maintainVisibleContentPosition={BOTTOM_ALIGNED}
+        keyboardDismissMode="interactive"
+        keyboardShouldPersistTaps="handled"
+        {...scrollHandlers}
+      />
+      {!isFollowing && (
+        <Button
+          size="small"
+          icon="arrow-down"
+          label={t('simultaneous.latest')}
+          onPress={resumeFollowing}
+          style={styles.latestButton}
+        />
       )}
-      maintainVisibleContentPosition={SCROLL_BEHAVIOR}
-      keyboardDismissMode="interactive"
-      keyboardShouldPersistTaps="handled"
-    />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  feed: { flex: 1 },
+  latestButton: { position: 'absolute', bottom: spacing.sm, alignSelf: 'center' },
   empty: { flexGrow: 1 },
   row: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
 });

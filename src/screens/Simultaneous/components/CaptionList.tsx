@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { colors, spacing } from '../../../constants/theme';
+import { useScrollFollowing } from '../../../hooks/useScrollFollowing';
 import {
   type Caption,
   getCaptionTranslation,
@@ -12,7 +13,6 @@ import {
 } from '../../../services/captions/caption';
 import { useSimultaneousSettingsStore } from '../../../stores/simultaneousSettingsStore';
 import { useSimultaneousStore } from '../../../stores/simultaneousStore';
-import { useScrollFollowing } from '../hooks/useScrollFollowing';
 import { CaptionRow } from './CaptionRow';
 
 const BOTTOM_ALIGNED = { startRenderingFromBottom: true };
