@@ -13,7 +13,7 @@ test('word chain plays from start to end', async ({ createPerson }) => {
   await submitText(person, 'Your word', 'egg');
   await expect(page.getByText('garden')).toBeVisible();
   await getButton(page, 'Hint').click();
-  await expect(page.getByText('nigh○')).toBeVisible();
+  await expect(page.getByText('nigh•')).toBeVisible();
   await submitText(person, 'Your word', 'night');
   await expect(page.getByRole('status', { name: 'Score 3' })).toBeVisible();
   await getButton(page, 'Give up').click();

@@ -90,7 +90,7 @@ def mask_word(word: str) -> str:
     """Hide the last third of word, and at least one grapheme."""
     graphemes = regex.findall(r"\X", word)
     hidden_count = max(1, len(graphemes) // 3)
-    return "".join(graphemes[:-hidden_count]) + "○" * hidden_count
+    return "".join(graphemes[:-hidden_count]) + "•" * hidden_count
 
 
 async def _load_running_game(context: AppContext, user_id: UUID) -> WordChainGame:

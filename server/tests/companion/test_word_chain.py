@@ -58,7 +58,7 @@ async def test_the_player_wins_when_the_model_has_no_legal_word(player, companio
 
 
 async def test_a_hint_masks_the_end_of_a_legal_word(player):
-    assert (await player.client.post(f"{PATH}/hint")).json()["hint"] == "eagl○"
+    assert (await player.client.post(f"{PATH}/hint")).json()["hint"] == "eagl•"
 
 
 async def test_a_hinted_word_scores_less(player):

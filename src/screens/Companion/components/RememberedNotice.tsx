@@ -9,7 +9,7 @@ import { useSurroundingLanguage } from '../../../hooks/useSurroundingLanguage';
 import { formatMemoryDate } from '../../../services/reminders/formatMemoryDate';
 import { showToast } from '../../../services/feedback/toasts';
 import type { Memory } from '../../../services/sync/records';
-import { deleteRecords } from '../../../stores/syncStore';
+import { deleteRecords, ignoreShownFailure } from '../../../stores/syncStore';
 
 export function RememberedNotice({ memory }: { memory: Memory }) {
   const { t } = useTranslation();
@@ -21,8 +21,7 @@ export function RememberedNotice({ memory }: { memory: Memory }) {
   function forgetMemory() {
     deleteRecords('memories', [memory]).then(
       () => showToast({ message: t('companion.forgotten') }),
-      // The storage layer has already shown the failure.
-      () => undefined,
+      ignoreShownFailure,
     );
   }
 

@@ -8,7 +8,6 @@ import { Banner } from '../../../components/Banner';
 import { DirectionView } from '../../../components/DirectionView';
 import { IconButton } from '../../../components/IconButton';
 import { spacing } from '../../../constants/theme';
-import { configureAudioMode } from '../../../services/audio/audioMode';
 import { SEEK_STEP_SECONDS, SeekBar } from './SeekBar';
 
 const END_TOLERANCE_SECONDS = 0.1;
@@ -33,7 +32,6 @@ export function SongPlayer({ audioUrl, onReload }: SongPlayerProps) {
 
   async function togglePlayback() {
     if (playing) return player.pause();
-    await configureAudioMode();
     if (durationSeconds > 0 && durationSeconds - currentTime < END_TOLERANCE_SECONDS) await player.seekTo(0);
     player.play();
   }
