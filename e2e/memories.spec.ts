@@ -68,7 +68,9 @@ test('a lunar date from the editor falls on its solar day', async ({ createPerso
   await expect(page.getByText('Next: Sun, February 21, 2027')).toBeVisible();
   await page.getByRole('button', { name: 'Save' }).click();
 
-  await expect(page.getByRole('button', { name: '시어머니 생신' })).toContainText(/Feb21.*In 41 days.*Lunar 1\/15/s);
+  await expect(page.getByRole('button', { name: '시어머니 생신' })).toContainText(
+    /Feb21.*In 41 days.*Lunar 1\/15/s,
+  );
 });
 
 test('a memory edited offline syncs on reconnection', async ({ createPerson }) => {

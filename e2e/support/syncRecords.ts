@@ -5,6 +5,7 @@ import type { Conversation } from '../../src/services/sync/records';
 import { buildConversation } from '../../test/syncRecords';
 import { expect, type Account } from './fixtures';
 
+const BATCH_SIZE = 1_000;
 const LINE_INTERVAL_MS = 110_000;
 const LINES = [
   {
@@ -51,12 +52,10 @@ export async function seedNote(account: Account, fields: Partial<Conversation> =
   }));
   const summaryRequest = { id: note.id, summaryState: 'pending' };
   await pushBatch(account, { collection: 'conversations', operation: 'create', records: [note] });
-  await pushBatch(account, {
-    collection: 'utterances',
-    parentId: note.id,
-    operation: 'create',
-    records: lines,
-  });
+  for (let start = 0; start < lines.length; start += BATCH_SIZE) {
+    const records = lines.slice(start, start + BATCH_SIZE);
+    await pushBatch(account, { collection: 'utterances', parentId: note.id, operation: 'create', records });
+  }
   if (note.summaryState === 'none') {
     await pushBatch(account, { collection: 'conversations', operation: 'update', records: [summaryRequest] });
   }

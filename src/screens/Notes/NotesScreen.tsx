@@ -33,7 +33,16 @@ export function NotesScreen({ navigation }: TabScreenProps<'Notes'>) {
     }
     if (conversations.length === 0) {
       return (
-        <EmptyState icon="document-text" title={t('notes.emptyTitle')} message={t('notes.emptyMessage')} action={{ label: t('tabs.interpret'), icon: 'mic', onPress: () => navigation.navigate('Interpret') }} />
+        <EmptyState
+          icon="document-text"
+          title={t('notes.emptyTitle')}
+          message={t('notes.emptyMessage')}
+          action={{
+            label: t('tabs.interpret'),
+            icon: 'mic',
+            onPress: () => navigation.navigate('Interpret'),
+          }}
+        />
       );
     }
     return (

@@ -29,6 +29,7 @@ export function DateRow({ occurrence, onPress }: DateCardProps) {
     <ListRow
       title={occurrence.memory.text}
       subtitle={describeOccurrence(occurrence, language, t)}
+      testID="date"
       leading={<DateTile occurrence={occurrence} />}
       onPress={onPress}
     />
@@ -110,7 +111,11 @@ function useReminderText({ memory, day }: DateOccurrence): string | undefined {
 }
 
 /** "In 41 days · Every year" and, on a second line, "Lunar 1/15" */
-function describeOccurrence({ memory, daysUntil }: DateOccurrence, language: LanguageCode, t: TFunction): string {
+function describeOccurrence(
+  { memory, daysUntil }: DateOccurrence,
+  language: LanguageCode,
+  t: TFunction,
+): string {
   const countdown = formatCountdown(daysUntil, t);
   const timing = memory.recurring ? `${countdown} · ${t('memories.everyYear')}` : countdown;
   return memory.date.calendar === 'solar' ? timing : `${timing}\n${formatMemoryDate(memory.date, language)}`;

@@ -26,7 +26,7 @@ export function NoteCard({ conversation, onPress }: NoteCardProps) {
   const { t } = useTranslation();
   const language = useSurroundingLanguage();
   return (
-    <Card onPress={onPress} style={styles.card}>
+    <Card onPress={onPress} style={styles.card} testID="note">
       <View style={styles.row}>
         <IconTile {...MODE_TILES[conversation.mode]} />
         <View style={styles.texts}>

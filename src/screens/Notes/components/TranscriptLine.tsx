@@ -21,7 +21,7 @@ export function TranscriptLine({ utterance, languages }: TranscriptLineProps) {
   const color = utterance.sourceLang === languages[0] ? colors.primaryBright : colors.amber;
 
   return (
-    <View style={styles.line}>
+    <View style={styles.line} testID="transcript-line">
       <View style={[styles.bar, { backgroundColor: color }]} />
       <View style={styles.texts}>
         {!!utterance.speakerName && (
