@@ -62,7 +62,7 @@ async def load_terminology(
 def list_hints(
     terminology: Terminology, language: LanguageCode, recent_turns: Sequence[ContextTurn]
 ) -> list[str]:
-    """Few hints fit a transcriber's prompt, so the terms of recent turns come first."""
+    """Few hints fit a transcriber's prompt, so the terms that the other person just used come first."""
     recent_terms: list[str] = []
     for turn in reversed(recent_turns):
         if turn.language != language:

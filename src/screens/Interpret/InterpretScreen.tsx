@@ -7,7 +7,11 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { colors } from '../../constants/theme';
 import type { TabScreenProps } from '../../navigation/types';
-import { discardDraft, getDraftLanguages } from '../../stores/interpreterDraftStore';
+import {
+  discardDraft,
+  getDraftLanguages,
+  useInterpreterDraftStore,
+} from '../../stores/interpreterDraftStore';
 import { selectLanguagePair } from '../../stores/interpreterPreferencesStore';
 import { TerminologyRow } from '../Glossary/components/TerminologyRow';
 import { ListenLiveRow } from '../Simultaneous/components/ListenLiveRow';
@@ -18,13 +22,13 @@ import { useDraft } from './hooks/useDraft';
 
 export function InterpretScreen({ navigation }: TabScreenProps<'Interpret'>) {
   const { t } = useTranslation();
-  const { turns, hasDraft, saveAsNote } = useDraft();
+  const { hasDraft, saveAsNote } = useDraft();
   const [isDraftChoiceVisible, setIsDraftChoiceVisible] = useState(false);
 
   const openConversation = () => navigation.navigate('FaceToFace');
 
   function continueDraft() {
-    const languages = getDraftLanguages(turns);
+    const languages = getDraftLanguages(useInterpreterDraftStore.getState().turns);
     if (languages) selectLanguagePair(languages);
     openConversation();
   }
@@ -40,7 +44,6 @@ export function InterpretScreen({ navigation }: TabScreenProps<'Interpret'>) {
       <RecentPairs />
       {hasDraft && (
         <DraftCard
-          turns={turns}
           onContinue={continueDraft}
           onSave={() => saveAsNote((conversationId) => navigation.navigate('Note', { conversationId }))}
         />

@@ -10,19 +10,22 @@ import { FlagStack } from '../../../components/FlagStack';
 import { IconButton } from '../../../components/IconButton';
 import { colors, withOpacity } from '../../../constants/theme';
 import { formatRelativeDate, formatTime } from '../../../i18n/formatting';
-import type { Turn } from '../../../services/interpreter/turn';
-import { discardDraft, getDraftLanguages } from '../../../stores/interpreterDraftStore';
+import {
+  discardDraft,
+  getDraftLanguages,
+  useInterpreterDraftStore,
+} from '../../../stores/interpreterDraftStore';
 import { usePreferencesStore } from '../../../stores/preferencesStore';
 import { styles } from '../styles/InterpretScreen.styles';
 
 interface DraftCardProps {
-  turns: Turn[];
   onContinue: () => void;
   onSave: () => void;
 }
 
-export function DraftCard({ turns, onContinue, onSave }: DraftCardProps) {
+export function DraftCard({ onContinue, onSave }: DraftCardProps) {
   const { t } = useTranslation();
+  const turns = useInterpreterDraftStore((state) => state.turns);
   const interfaceLanguage = usePreferencesStore((state) => state.interfaceLanguage);
   const [isConfirmationVisible, setIsConfirmationVisible] = useState(false);
   const languages = getDraftLanguages(turns);

@@ -1,4 +1,4 @@
-import type { Ref } from 'react';
+import { memo, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -17,7 +17,7 @@ interface TurnBubbleProps {
   turn: Turn;
   side: Side;
   isSelected: boolean;
-  onSelect: () => void;
+  onSelect: (turn: Turn) => void;
   /** Receives the part of the bubble that must stay in view. */
   anchorRef?: Ref<View>;
 }
@@ -69,7 +69,7 @@ function UnfinishedBubble({ turn, onSelect }: TurnBubbleProps) {
   const retryLabel = hasFailed ? t('common.translationFailed') : t('interpreter.turn.stopped');
 
   function retryTurn() {
-    onSelect();
+    onSelect(turn);
     getInterpreter()?.retryTurn(turn.id);
   }
 
@@ -135,13 +135,13 @@ function TranslatedBubble({ turn, side, isSelected, onSelect, anchorRef }: TurnB
   ];
   if (isSelected) return <View style={bubbleStyle}>{content}</View>;
   return (
-    <Touchable accessibilityLabel={undefined} onPress={onSelect} style={bubbleStyle}>
+    <Touchable accessibilityLabel={undefined} onPress={() => onSelect(turn)} style={bubbleStyle}>
       {content}
     </Touchable>
   );
 }
 
-export function TurnBubble(props: TurnBubbleProps) {
+export const TurnBubble = memo(function TurnBubble(props: TurnBubbleProps) {
   const { status } = props.turn;
   if (status === 'pending' || status === 'done') return <TranslatedBubble {...props} />;
   return (
@@ -149,4 +149,4 @@ export function TurnBubble(props: TurnBubbleProps) {
       <UnfinishedBubble {...props} />
     </View>
   );
-}
+});

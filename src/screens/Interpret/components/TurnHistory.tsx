@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -41,7 +41,7 @@ function TurnScroller({ side, turns, onEdit }: TurnHistoryProps & { turns: Turn[
   const { scrollViewRef, contentRef, bubbleRef, anchorRef, scrollToSelectedTurn, handleViewportLayout } =
     useTurnScrolling();
   const [visibleCount, setVisibleCount] = useState(PAGE_TURN_COUNT);
-  const [selection, setSelection] = useState<{ turnId: string; latestTurnId: string }>();
+  const [selection, setSelection] = useState<{ turnId: string; latestTurnId?: string }>();
   const latestTurn = turns[turns.length - 1];
   // A new turn ends the selection of an earlier one.
   const chosenTurn = turns.find(
@@ -49,9 +49,11 @@ function TurnScroller({ side, turns, onEdit }: TurnHistoryProps & { turns: Turn[
   );
   const selectedTurn = chosenTurn ?? latestTurn;
 
-  function selectTurn(turn: Turn) {
-    setSelection({ turnId: turn.id, latestTurnId: latestTurn.id });
-  }
+  // A stable callback lets the unchanged bubbles skip rendering while a turn is on its way to playback.
+  const selectTurn = useCallback((turn: Turn) => {
+    const latestTurnId = useInterpreterDraftStore.getState().turns.at(-1)?.id;
+    setSelection({ turnId: turn.id, latestTurnId });
+  }, []);
 
   function showEarlierTurns() {
     selectTurn(turns[turns.length - visibleCount - 1]);
@@ -85,7 +87,7 @@ function TurnScroller({ side, turns, onEdit }: TurnHistoryProps & { turns: Turn[
                   side={side}
                   isSelected={isSelected}
                   anchorRef={isSelected ? anchorRef : undefined}
-                  onSelect={() => selectTurn(turn)}
+                  onSelect={selectTurn}
                 />
               </View>
             );

@@ -4,7 +4,8 @@ import { haptics } from '../../../services/feedback/haptics';
 import { saveDraft, useInterpreterDraftStore } from '../../../stores/interpreterDraftStore';
 
 export function useDraft() {
-  const turns = useInterpreterDraftStore((state) => state.turns);
+  // Selecting only this keeps a screen from rendering again with each sentence.
+  const hasDraft = useInterpreterDraftStore((state) => state.turns.some((turn) => turn.text !== ''));
   const isSavingRef = useRef(false);
 
   async function saveAsNote(onSaved: (conversationId: string) => void): Promise<void> {
@@ -18,5 +19,5 @@ export function useDraft() {
     onSaved(conversationId);
   }
 
-  return { turns, hasDraft: turns.some((turn) => turn.text !== ''), saveAsNote };
+  return { hasDraft, saveAsNote };
 }
