@@ -1,4 +1,4 @@
-import { getCrashlytics, recordError } from '@react-native-firebase/crashlytics';
+import { getCrashlytics, recordError, type Crashlytics } from '@react-native-firebase/crashlytics';
 import { waitFor } from '@testing-library/react-native';
 
 import { createCrashReporter } from './createCrashReporter';
@@ -6,7 +6,6 @@ import { createCrashReporter } from './createCrashReporter';
 const USER_TEXT = 'my sister\n    at the clinic (room:1:2)';
 
 const mockExtra = { hasFirebase: true };
-const mockHandleUncaughtError = jest.fn();
 
 jest.mock('expo-constants', () => ({
   get expoConfig() {
@@ -14,7 +13,7 @@ jest.mock('expo-constants', () => ({
   },
 }));
 jest.mock('@react-native-firebase/crashlytics', () => ({
-  getCrashlytics: jest.fn(() => ErrorUtils.setGlobalHandler(mockHandleUncaughtError)),
+  getCrashlytics: jest.fn(),
   recordError: jest.fn(),
 }));
 
@@ -37,12 +36,17 @@ test('a recorded error keeps its type and stack, without its message', async () 
 });
 
 test("an uncaught error reaches Crashlytics' handler without its message", async () => {
+  const handleUncaughtError = jest.fn();
+  jest.mocked(getCrashlytics).mockImplementationOnce(() => {
+    ErrorUtils.setGlobalHandler(handleUncaughtError);
+    return {} as Crashlytics;
+  });
   createCrashReporter();
   await waitFor(() => expect(getCrashlytics).toHaveBeenCalled());
 
   ErrorUtils.getGlobalHandler()(new TypeError(USER_TEXT), true);
 
-  expectRedactedTypeError(mockHandleUncaughtError.mock.calls[0][0]);
+  expectRedactedTypeError(handleUncaughtError.mock.calls[0][0]);
 });
 
 test('a thrown string is not sent', async () => {
