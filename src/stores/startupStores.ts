@@ -10,7 +10,6 @@ import './interpreterPreferencesStore';
 import './profileStore';
 import './remindersStore';
 import './simultaneousStore';
-import './rooms/roomDownloads';
 import './rooms/roomPreferencesStore';
 import './speechStore';
 import './syncStore';

@@ -25,10 +25,3 @@ export const saveFile: SaveFile = async ({ url, name, onProgress }) => {
   });
   await shareAsync(file.uri);
 };
-
-export async function deleteDownloads(): Promise<void> {
-  const directory = getDownloadDirectory();
-  if (directory.exists) {
-    directory.delete();
-  }
-}

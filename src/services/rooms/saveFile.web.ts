@@ -7,6 +7,3 @@ export const saveFile: SaveFile = async ({ url, name }) => {
   link.download = name;
   link.click();
 };
-
-/** A browser's downloads belong to the user, and a page cannot delete them. */
-export async function deleteDownloads(): Promise<void> {}
