@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FLAG_ASSETS } from '../constants/flags';
@@ -11,7 +12,7 @@ interface FlagProps {
 }
 
 /** Decorative: the language's name always stands beside it or in the parent's label. */
-export function Flag({ language, size = 24 }: FlagProps) {
+export const Flag = memo(function Flag({ language, size = 24 }: FlagProps) {
   // Nepal's flag is not rectangular, so its square needs a ground.
   const backgroundColor = language === 'ne' ? colors.white : colors.fill;
   return (
@@ -19,7 +20,7 @@ export function Flag({ language, size = 24 }: FlagProps) {
       <Image accessibilityLabel="" source={FLAG_ASSETS[language]} style={StyleSheet.absoluteFill} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   circle: { borderRadius: radii.full, overflow: 'hidden' },

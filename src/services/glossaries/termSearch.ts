@@ -3,6 +3,8 @@ import type { TermDraft } from './termDraft';
 
 const INDEX_BATCH_SIZE = 1000;
 const MAX_FUZZY_CANDIDATE_COUNT = 200;
+/** One typo changes two or three character pairs. */
+const MAX_MISSED_BIGRAM_COUNT = 4;
 const FUZZY_THRESHOLD = 0.34;
 
 /** Keyed by record identity: an edited term is a new object. */
@@ -52,14 +54,16 @@ export function findSubstringMatches<Item extends TermDraft>(terms: readonly Ite
 /** Returns the terms that share the most character pairs with `pattern`. */
 function selectFuzzyCandidates<Item extends TermDraft>(terms: readonly Item[], pattern: string): Item[] {
   const bigrams = Array.from({ length: pattern.length - 1 }, (_, index) => pattern.slice(index, index + 2));
+  const maxMissCount = Math.min(bigrams.length - 1, MAX_MISSED_BIGRAM_COUNT);
   const termsByMissCount: Item[][] = bigrams.map(() => []);
   for (const term of terms) {
     const text = getSearchText(term);
     let missCount = 0;
     for (const bigram of bigrams) {
       if (!text.includes(bigram)) missCount += 1;
+      if (missCount > maxMissCount) break;
     }
-    if (missCount < bigrams.length) termsByMissCount[missCount].push(term);
+    if (missCount <= maxMissCount) termsByMissCount[missCount].push(term);
   }
   return termsByMissCount.flat().slice(0, MAX_FUZZY_CANDIDATE_COUNT);
 }

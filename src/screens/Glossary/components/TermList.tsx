@@ -23,6 +23,8 @@ interface TermListProps {
 
 /** Otherwise the list stays anchored to a row, and a new first row appears above the viewport. */
 const POSITION_ANCHORING = { disabled: true };
+/** Two rows beyond the viewport: each keystroke renders every mounted row again. */
+const DRAW_DISTANCE = 120;
 
 export function TermList({ glossary, terms, onEdit }: TermListProps) {
   const { t } = useTranslation();
@@ -54,6 +56,7 @@ export function TermList({ glossary, terms, onEdit }: TermListProps) {
       <FlashList
         ref={listRef}
         data={matches}
+        drawDistance={DRAW_DISTANCE}
         keyExtractor={(term) => term.id}
         renderItem={({ item }) => <TermRow term={item} onEdit={onEdit} />}
         ListEmptyComponent={isPending ? null : <EmptyState icon="search" title={t('glossary.noMatches')} />}
