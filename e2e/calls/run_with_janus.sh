@@ -27,20 +27,21 @@ export E2E_JANUS_URL=ws://127.0.0.1:8188 E2E_JANUS_API_SECRET=call-test-secret
 config_directory=$(mktemp -d)
 cp server/janus/*.jcfg "$config_directory"
 library_directory=$(dirname "$(dirname "$(dpkg -L janus | grep 'libjanus_videoroom.so$')")")
-mkdir "$config_directory"/{plugins,transports}
+mkdir "$config_directory"/{loggers,plugins,transports}
 ln -s "$library_directory/plugins/libjanus_videoroom.so" "$config_directory/plugins/"
 ln -s "$library_directory/transports/libjanus_websockets.so" "$config_directory/transports/"
 cat >"$config_directory/janus.jcfg" <<CONFIG
 general: {
   plugins_folder = "$config_directory/plugins"
   transports_folder = "$config_directory/transports"
+  loggers_folder = "$config_directory/loggers"
   interface = "127.0.0.2"
   api_secret = "$E2E_JANUS_API_SECRET"
 }
 nat: { ice_enforce_list = "media0"; ice_lite = true; ignore_mdns = true }
 CONFIG
 
-janus --configs-folder="$config_directory" --config="$config_directory/janus.jcfg" --debug-level=2 &
+janus --configs-folder="$config_directory" --config="$config_directory/janus.jcfg" --debug-level=1 &
 janus_pid=$!
 trap 'kill $janus_pid; wait $janus_pid; rm -r "$config_directory"' EXIT
 npx playwright test "$@"
