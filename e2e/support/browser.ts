@@ -10,6 +10,22 @@ export interface MicrophoneInput {
   isLooped: boolean;
 }
 
+const DISABLED_FEATURES = [
+  // Each of these starts a renderer for every browser context, costing about a second of CPU.
+  'InitialWebUI',
+  'PreloadTopChromeWebUI',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  // The argument replaces Playwright's own list, from which these are needed.
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+];
+
 function getAudioCaptureArgument({ clip, isLooped }: MicrophoneInput): string {
   const wavPath = clip.endsWith('.wav') ? path.resolve(clip) : path.join(__dirname, `../audio/${clip}.wav`);
   return `--use-file-for-fake-audio-capture=${wavPath}${isLooped ? '' : '%noloop'}`;
@@ -21,6 +37,7 @@ export function getLaunchOptions(microphoneInput?: MicrophoneInput): LaunchOptio
     executablePath: findChromium(),
     args: [
       '--use-fake-device-for-media-stream',
+      `--disable-features=${DISABLED_FEATURES.join(',')}`,
       // The call tests' Janus has a loopback address.
       '--allow-loopback-in-peer-connection',
       ...(microphoneInput ? [getAudioCaptureArgument(microphoneInput)] : []),
