@@ -31,6 +31,8 @@ def enforce_terms(
     translation: str, entries: Sequence[TermEntry], source: LanguageCode, target: LanguageCode
 ) -> EnforcedText:
     """Locate the target forms of `entries`, and replace source forms that were left untranslated."""
+    if not entries:
+        return EnforcedText(translation, ())
     target_matcher = TermMatcher(
         (TermEntry(entry.target_text, entry.target_text) for entry in entries), target
     )

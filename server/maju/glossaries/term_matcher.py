@@ -1,10 +1,10 @@
 """Dictionary lookup of terms in text. The cost depends on the text, not on the number of terms."""
 
 from collections import defaultdict
-from collections.abc import Iterable, Iterator
+from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass
 
-from maju.glossaries.text_folding import fold_term, fold_text
+from maju.glossaries.text_folding import FoldedText, fold_term, fold_text
 from maju.glossaries.word_boundaries import find_term_end, is_term_start, list_inflected_forms
 from maju.languages import LanguageCode
 
@@ -42,9 +42,8 @@ class TermMatcher:
         for key in self._entries:
             self._key_lengths_by_initial[key[0]].add(len(key))
 
-    def iterate_candidates(self, text: str) -> Iterator[tuple[int, TermMatch]]:
+    def iterate_candidates(self, folded: FoldedText) -> Iterator[tuple[int, TermMatch]]:
         """Yield every occurrence, overlapping ones too, with the length of its folded term."""
-        folded = fold_text(text)
         for start, original_start in folded.start_indices.items():
             for length in self._key_lengths_by_initial.get(folded.text[start], ()):
                 if start + length > len(folded.text):
@@ -57,9 +56,12 @@ class TermMatcher:
                     yield length, TermMatch(original_start, folded.end_indices[end], entry)
 
 
-def find_matches(text: str, matchers: Iterable[TermMatcher]) -> list[TermMatch]:
+def find_matches(text: str, matchers: Sequence[TermMatcher]) -> list[TermMatch]:
     """Return matches in text order, without overlaps. The longest term wins, then the earlier matcher."""
-    candidates = [candidate for matcher in matchers for candidate in matcher.iterate_candidates(text)]
+    if not matchers:
+        return []
+    folded = fold_text(text)
+    candidates = [candidate for matcher in matchers for candidate in matcher.iterate_candidates(folded)]
     candidates.sort(key=lambda candidate: -candidate[0])
     matched_indices: set[int] = set()
     matches: list[TermMatch] = []

@@ -57,7 +57,7 @@ class Terminology:
             *(index.explicit_matchers.get((source, target)) for index in self.indexes),
             *(index.reversed_matchers.get((source, target)) for index in self.indexes),
         ]
-        return find_matches(text, filter(None, matchers))
+        return find_matches(text, [matcher for matcher in matchers if matcher])
 
     def list_hints(self, language: LanguageCode, recent_terms: Iterable[str] = ()) -> list[str]:
         """Return transcriber hints: `recent_terms`, then the first terms of each glossary in turn."""

@@ -11,15 +11,17 @@ from maju.languages import LanguageCode
 
 # Telephone and account numbers are regrouped freely; shorter digit strings are not (1.5 and 15).
 _MIN_IDENTIFIER_LENGTH = 7
+# The comparison is quadratic in the count of numbers, and no spoken sentence has this many digits.
+_MAX_DIGIT_COUNT = 200
 
 
 def has_number_mismatch(
     source_text: str, source: LanguageCode, target_text: str, target: LanguageCode
 ) -> bool:
+    if not all(0 < sum(map(str.isdecimal, text)) <= _MAX_DIGIT_COUNT for text in (source_text, target_text)):
+        return False
     source_numbers = parse_numbers(source_text, source)
     target_numbers = parse_numbers(target_text, target)
-    if not source_numbers or not target_numbers:
-        return False
     # A month that one language writes as a number has a name in the other.
     if not (_has_month(source_numbers) and _has_month(target_numbers)):
         source_numbers = [number for number in source_numbers if not number.is_month]

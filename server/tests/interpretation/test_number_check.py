@@ -81,3 +81,7 @@ def test_one_sentence_in_all_languages_raises_no_warning():
 @given(st.text("0123456789१۵.,: '만천千km시월-"), st.sampled_from(LANGUAGE_CODES))
 def test_text_never_differs_from_itself(text, language):
     assert not has_number_mismatch(text, language, text, language)
+
+
+def test_table_of_numbers_is_not_checked():
+    assert not has_number_mismatch("1 " * 2_500, "en", "2 " * 2_500, "ko")
