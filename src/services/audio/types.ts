@@ -91,7 +91,7 @@ export type PlaybackResult = 'finished' | 'stopped' | 'unavailable' | 'failed';
 
 export interface ActivePlayback {
   groupId: string | undefined;
-  /** False only when the clip is known to play in earphones. */
+  /** False only when the clip's `output` is `earphones`. */
   isAudibleToMicrophone: boolean;
 }
 

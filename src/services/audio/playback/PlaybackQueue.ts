@@ -89,12 +89,11 @@ export class PlaybackQueue {
 
   private async playEntry({ request, abortController }: Entry, clip: Clip): Promise<PlaybackResult> {
     const { output = 'system', speed = this.defaultSpeed, groupId, onStart = () => {} } = request;
-    const { earphones } = this.getRoute();
     // Speech for the earphones is private, so it never falls back to the loudspeaker.
-    if (output === 'earphones' && earphones === 'absent') return 'unavailable';
+    if (output === 'earphones' && this.getRoute().earphones === 'absent') return 'unavailable';
 
-    const isInEarphones = output === 'earphones' || (output === 'system' && earphones === 'connected');
-    this.active.setState({ groupId, isAudibleToMicrophone: !isInEarphones }, true);
+    // Phones report a Bluetooth speaker as earphones, so the system's output always counts as audible.
+    this.active.setState({ groupId, isAudibleToMicrophone: output !== 'earphones' }, true);
     try {
       return await this.playClip(clip, { output, speed, onStart, signal: abortController.signal });
     } catch {

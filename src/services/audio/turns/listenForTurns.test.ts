@@ -41,6 +41,15 @@ test('the sound of the loudspeaker starts no turn', async () => {
   expect(log.events).toEqual([]);
 });
 
+test('a Bluetooth speaker, which the phone reports as earphones, starts no turn', async () => {
+  fakeDevice.setEarphones(true);
+  const { log } = await startListening();
+  void playbackQueue.enqueue({ clip: createClip('Hello'), output: 'system' });
+  await flushPromises();
+  await speakTurn();
+  expect(log.events).toEqual([]);
+});
+
 test('the echo after a clip starts no turn', async () => {
   const { log } = await startListening();
   void playbackQueue.enqueue({ clip: createClip('Hello') });
