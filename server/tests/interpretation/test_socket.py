@@ -98,6 +98,7 @@ async def test_turn_is_interpreted_sentence_by_sentence(client, script_transcrip
         "source": "ko",
         "target": "en",
         "sentenceCount": 2,
+        "termRanges": [],
     }
     sentences = select_messages(messages, "sentence")
     assert (
