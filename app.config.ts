@@ -3,12 +3,16 @@ import { AndroidConfig, withGradleProperties } from 'expo/config-plugins';
 
 import { version } from './package.json';
 import { firebaseFiles, hasFirebaseFiles } from './scripts/firebaseFiles';
+import { readPermissionPromptLocales } from './scripts/permissionPromptLocales';
+import english from './src/locales/en.json';
 
 const APPLICATION_ID = 'app.maju.interpreter';
 const BACKGROUND_COLOR = '#0B1A1F';
-const MICROPHONE_PURPOSE = 'Maju listens while you speak so that it can interpret for you.';
-const CAMERA_PURPOSE = 'Maju uses the camera for video meetings and for photos that you send in chat.';
-const PHOTOS_PURPOSE = 'Maju opens your photos when you choose one to send in chat.';
+const {
+  microphone: MICROPHONE_PURPOSE,
+  camera: CAMERA_PURPOSE,
+  photos: PHOTOS_PURPOSE,
+} = english.systemPrompts;
 
 type Plugins = NonNullable<ExpoConfig['plugins']>;
 
@@ -82,6 +86,7 @@ const config: ExpoConfig = {
   scheme: 'maju',
   version,
   icon: './src/assets/brand/icon.png',
+  locales: readPermissionPromptLocales(),
   orientation: 'portrait',
   userInterfaceStyle: 'dark',
   backgroundColor: BACKGROUND_COLOR,
