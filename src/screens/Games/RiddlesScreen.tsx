@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -17,9 +16,7 @@ import { IconTile } from '../../components/IconTile';
 import { RequestState } from '../../components/RequestState';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import type { LanguageCode } from '../../constants/languages';
 import { colors } from '../../constants/theme';
-import { useServerValue } from '../../hooks/useServerValue';
 import type { RootScreenProps } from '../../navigation/types';
 import { haptics } from '../../services/feedback/haptics';
 import { GameControls } from './components/GameControls';
@@ -28,9 +25,7 @@ import { GameLog } from './components/GameLog';
 import { GameResult } from './components/GameResult';
 import { RiddleCard } from './components/RiddleCard';
 import { ScoreBoard } from './components/ScoreBoard';
-import { createGameLoader } from './createGameLoader';
-
-const loadGame = createGameLoader(getRiddle);
+import { useGame } from './hooks/useGame';
 
 const SHOWN_GUESS_COUNT = 4;
 
@@ -40,8 +35,8 @@ function isFinished(game: RiddleResponse): boolean {
 
 export function RiddlesScreen({ navigation }: RootScreenProps<'Riddles'>) {
   const { t } = useTranslation();
-  const { value: game, loadErrorCode, reload, isSubmitting, submit } = useServerValue(loadGame);
-  const [isIntroRequested, setIsIntroRequested] = useState(false);
+  const { game, loadErrorCode, reload, isSubmitting, submit, isIntroRequested, requestIntro, startGame } =
+    useGame(getRiddle, startRiddles);
   const header = (
     <ScreenHeader
       title={t('games.riddles.title')}
@@ -49,10 +44,6 @@ export function RiddlesScreen({ navigation }: RootScreenProps<'Riddles'>) {
       actions={game && <ScoreBoard score={game.score} bestScore={game.bestScore} />}
     />
   );
-
-  async function startGame(language: LanguageCode) {
-    if (await submit(() => startRiddles({ body: { language } }))) setIsIntroRequested(false);
-  }
 
   async function guessAnswer(text: string): Promise<boolean> {
     const result = await submit(() => guessRiddleAnswer({ body: { text } }));
@@ -62,7 +53,7 @@ export function RiddlesScreen({ navigation }: RootScreenProps<'Riddles'>) {
 
   function renderFooter(currentGame: RiddleResponse) {
     if (isFinished(currentGame)) {
-      return <Button label={t('games.playAgain')} icon="refresh" onPress={() => setIsIntroRequested(true)} />;
+      return <Button label={t('games.playAgain')} icon="refresh" onPress={requestIntro} />;
     }
     if (currentGame.state !== 'asking') {
       return (

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -16,7 +15,6 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { TypingDots } from '../../components/TypingDots';
 import type { LanguageCode } from '../../constants/languages';
-import { useServerValue } from '../../hooks/useServerValue';
 import type { RootScreenProps } from '../../navigation/types';
 import { haptics } from '../../services/feedback/haptics';
 import { ChainArtwork } from './components/ChainArtwork';
@@ -26,9 +24,7 @@ import { GameLog } from './components/GameLog';
 import { GameResult } from './components/GameResult';
 import { NextWordCard } from './components/NextWordCard';
 import { ScoreBoard } from './components/ScoreBoard';
-import { createGameLoader } from './createGameLoader';
-
-const loadGame = createGameLoader(getWordChain);
+import { useGame } from './hooks/useGame';
 
 function getRuleKey(language: LanguageCode) {
   if (language === 'ko') return 'games.wordChain.ruleKo';
@@ -37,8 +33,8 @@ function getRuleKey(language: LanguageCode) {
 
 export function WordChainScreen({ navigation }: RootScreenProps<'WordChain'>) {
   const { t } = useTranslation();
-  const { value: game, loadErrorCode, reload, isSubmitting, submit } = useServerValue(loadGame);
-  const [isIntroRequested, setIsIntroRequested] = useState(false);
+  const { game, loadErrorCode, reload, isSubmitting, submit, isIntroRequested, requestIntro, startGame } =
+    useGame(getWordChain, startWordChain);
   const header = (
     <ScreenHeader
       title={t('games.wordChain.title')}
@@ -46,10 +42,6 @@ export function WordChainScreen({ navigation }: RootScreenProps<'WordChain'>) {
       actions={game && <ScoreBoard score={game.score} bestScore={game.bestScore} />}
     />
   );
-
-  async function startGame(language: LanguageCode) {
-    if (await submit(() => startWordChain({ body: { language } }))) setIsIntroRequested(false);
-  }
 
   async function playWord(text: string): Promise<boolean> {
     const result = await submit(() => playChainWord({ body: { text } }));
@@ -91,7 +83,7 @@ export function WordChainScreen({ navigation }: RootScreenProps<'WordChain'>) {
       onGiveUp={() => submit(giveUpWordChain)}
     />
   ) : (
-    <Button label={t('games.playAgain')} icon="refresh" onPress={() => setIsIntroRequested(true)} />
+    <Button label={t('games.playAgain')} icon="refresh" onPress={requestIntro} />
   );
 
   return (
