@@ -141,11 +141,11 @@ function TranslatedBubble({ turn, side, isSelected, onSelect, anchorRef }: TurnB
   );
 }
 
-export const TurnBubble = memo(function TurnBubble(props: TurnBubbleProps) {
+export const TurnBubble = memo(function TurnBubble({ anchorRef, ...props }: TurnBubbleProps) {
   const { status } = props.turn;
-  if (status === 'pending' || status === 'done') return <TranslatedBubble {...props} />;
+  if (status === 'pending' || status === 'done') return <TranslatedBubble {...props} anchorRef={anchorRef} />;
   return (
-    <View ref={props.anchorRef}>
+    <View ref={anchorRef}>
       <UnfinishedBubble {...props} />
     </View>
   );
