@@ -5,10 +5,10 @@ import { createInstance, type TFunction } from 'i18next';
 
 import { isLanguageCode, type LanguageCode } from '../../src/constants/languages';
 
-const { SCREENSHOT_LANGUAGE } = process.env;
+const screenshotLanguage = process.env.SCREENSHOT_LANGUAGE;
 
 /** The interface language of a person for whom the test names none. */
-export const DEFAULT_LANGUAGE = isLanguageCode(SCREENSHOT_LANGUAGE) ? SCREENSHOT_LANGUAGE : 'en';
+export const DEFAULT_LANGUAGE = isLanguageCode(screenshotLanguage) ? screenshotLanguage : 'en';
 
 function readLocale(language: LanguageCode) {
   const localePath = path.join(__dirname, `../../src/locales/${language}.json`);

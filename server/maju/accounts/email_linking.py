@@ -7,7 +7,7 @@ from datetime import timedelta
 from pathlib import Path
 from uuid import UUID
 
-from passlib.hash import pbkdf2_sha256
+from passlib.context import CryptContext
 from sqlalchemy import delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 
@@ -31,7 +31,7 @@ MAIL_TEMPLATES: dict[LanguageCode, dict[str, str]] = json.loads(
 )
 
 # The short lifetime and CODE_FAILURES protect a code; more rounds would only slow the request.
-code_hasher = pbkdf2_sha256.using(rounds=20_000)
+code_hasher = CryptContext(schemes=["pbkdf2_sha256"], pbkdf2_sha256__rounds=20_000)
 
 
 class InvalidCodeError(ApiError):
