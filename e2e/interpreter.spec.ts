@@ -194,6 +194,20 @@ test("earphone mode in a browser shows the wearer's words instead of speaking th
   await expect.poll(getClipCount).toBe(1);
 });
 
+test('an earlier turn can be selected and removed', async ({ createPerson }) => {
+  const person = await createPerson({ language: 'ko', path: null });
+  const { own, facing } = await openKoreanConversation(person);
+  await own.typeTurn(KOREAN_TEXT);
+  await facing.typeTurn(ENGLISH_TEXT);
+
+  await facing.root.getByRole('button', { name: KOREAN_TEXT }).click();
+  await facing.getButton('Edit').click();
+  await person.page.getByRole('button', { name: 'Remove' }).click();
+
+  await expect(own.getText(KOREAN_TEXT)).toHaveCount(0);
+  await expect(own.getText(ENGLISH_TEXT)).toBeVisible();
+});
+
 test('the facing half can be turned the same way up', async ({ createPerson }) => {
   const person = await createPerson({ language: 'ko', path: null });
   const { facing } = await openKoreanConversation(person);
