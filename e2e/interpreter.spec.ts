@@ -130,7 +130,6 @@ test('a failed translation shows the original and can be retried', async ({ crea
 
 test('a turn survives a connection that drops while the person speaks', async ({ createPerson }) => {
   const person = await createPerson({ language: 'ko', path: null, microphone: 'ko' });
-  await scriptTranscripts(person.api, [{ text: KOREAN_TEXT, language: 'ko' }]);
   let isReachable = true;
   let openSocket: WebSocketRoute | undefined;
   await person.page.routeWebSocket('**/interpreter', (socket) => {
@@ -147,6 +146,8 @@ test('a turn survives a connection that drops while the person speaks', async ({
   await openSocket?.close();
   await own.finishRecording();
   await expect(own.getRetryButton()).toBeVisible();
+  // Scripted only now, because a speculative run on the dropped connection would consume it.
+  await scriptTranscripts(person.api, [{ text: KOREAN_TEXT, language: 'ko' }]);
   isReachable = true;
   await own.getRetryButton().click();
 
