@@ -1,27 +1,21 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../components/EmptyState';
-import { ListSeparator, listStyles } from '../../components/ListSeparator';
 import { LoadingState } from '../../components/LoadingState';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SearchField } from '../../components/SearchField';
-import { SectionLabel } from '../../components/SectionLabel';
 import { SyncIndicator } from '../../components/SyncIndicator';
-import { useSurroundingLanguage } from '../../hooks/useSurroundingLanguage';
 import { useSyncOnFocus } from '../../hooks/useSyncOnFocus';
-import { formatRelativeDate } from '../../i18n/formatting';
 import type { TabScreenProps } from '../../navigation/types';
 import { useRecords } from '../../stores/syncStore';
-import { NoteCard } from './components/NoteCard';
+import { NoteList } from './components/NoteList';
 import { useNoteRows } from './hooks/useNoteRows';
 import { styles } from './styles/NotesScreen.styles';
 
 export function NotesScreen({ navigation }: TabScreenProps<'Notes'>) {
   const { t } = useTranslation();
-  const language = useSurroundingLanguage();
   const conversations = useRecords('conversations');
   const [query, setQuery] = useState('');
   const rows = useNoteRows(conversations, query);
@@ -56,27 +50,7 @@ export function NotesScreen({ navigation }: TabScreenProps<'Notes'>) {
         {rows.length === 0 ? (
           <EmptyState icon="search" title={t('notes.noMatchTitle')} message={t('notes.noMatchMessage')} />
         ) : (
-          <FlashList
-            data={rows}
-            keyExtractor={({ type, conversation }) => `${type}/${conversation.id}`}
-            getItemType={({ type }) => type}
-            renderItem={({ item: { type, conversation } }) =>
-              type === 'day' ? (
-                <SectionLabel>{formatRelativeDate(conversation.createdAt, language)}</SectionLabel>
-              ) : (
-                <NoteCard
-                  conversation={conversation}
-                  onPress={() => navigation.navigate('Note', { conversationId: conversation.id })}
-                />
-              )
-            }
-            ItemSeparatorComponent={ListSeparator}
-            contentContainerStyle={listStyles.content}
-            keyboardDismissMode="on-drag"
-            keyboardShouldPersistTaps="handled"
-            // A new note must come into view at the top, not push the list's start out of it.
-            maintainVisibleContentPosition={{ disabled: true }}
-          />
+          <NoteList rows={rows} />
         )}
       </>
     );

@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,16 +19,16 @@ const MODE_TILES: Record<Conversation['mode'], { icon: IconName; color: string }
   simultaneous: { icon: 'headset', color: colors.violet },
 };
 
-interface NoteCardProps {
-  conversation: Conversation;
-  onPress: () => void;
-}
-
-export function NoteCard({ conversation, onPress }: NoteCardProps) {
+export const NoteCard = memo(function NoteCard({ conversation }: { conversation: Conversation }) {
+  const navigation = useNavigation();
   const { t } = useTranslation();
   const language = useSurroundingLanguage();
   return (
-    <Card onPress={onPress} style={styles.card} testID="note">
+    <Card
+      onPress={() => navigation.navigate('Note', { conversationId: conversation.id })}
+      style={styles.card}
+      testID="note"
+    >
       <View style={styles.row}>
         <IconTile {...MODE_TILES[conversation.mode]} />
         <View style={styles.texts}>
@@ -49,7 +51,7 @@ export function NoteCard({ conversation, onPress }: NoteCardProps) {
       )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md, paddingVertical: 14 },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
@@ -14,7 +15,7 @@ interface TranscriptLineProps {
   languages: readonly LanguageCode[];
 }
 
-export function TranscriptLine({ utterance, languages }: TranscriptLineProps) {
+export const TranscriptLine = memo(function TranscriptLine({ utterance, languages }: TranscriptLineProps) {
   const language = useSurroundingLanguage();
   const line = getLineText(utterance, language);
   const counterpart = getCounterpartText(utterance, language, languages);
@@ -50,7 +51,7 @@ export function TranscriptLine({ utterance, languages }: TranscriptLineProps) {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: spacing.md },

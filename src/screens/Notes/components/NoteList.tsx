@@ -1,0 +1,41 @@
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import { memo } from 'react';
+
+import { ListSeparator, listStyles } from '../../../components/ListSeparator';
+import { SectionLabel } from '../../../components/SectionLabel';
+import { useSurroundingLanguage } from '../../../hooks/useSurroundingLanguage';
+import { formatRelativeDate } from '../../../i18n/formatting';
+import type { NoteRow } from '../hooks/useNoteRows';
+import { NoteCard } from './NoteCard';
+
+/** A new note must come into view at the top, not push the start of the list out of it. */
+const SCROLL_ANCHORING = { disabled: true };
+
+/** Memoized, so that a keystroke in the search field renders no row until the results change. */
+export const NoteList = memo(function NoteList({ rows }: { rows: readonly NoteRow[] }) {
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={({ type, conversation }) => `${type}/${conversation.id}`}
+      getItemType={({ type }) => type}
+      renderItem={renderRow}
+      ItemSeparatorComponent={ListSeparator}
+      contentContainerStyle={listStyles.content}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+    />
+  );
+});
+
+function renderRow({ item: { type, conversation } }: ListRenderItemInfo<NoteRow>) {
+  return type === 'day' ? (
+    <DayHeading date={conversation.createdAt} />
+  ) : (
+    <NoteCard conversation={conversation} />
+  );
+}
+
+function DayHeading({ date }: { date: string }) {
+  return <SectionLabel>{formatRelativeDate(date, useSurroundingLanguage())}</SectionLabel>;
+}
