@@ -2,10 +2,9 @@
 
 from collections.abc import Mapping
 from dataclasses import dataclass, field
-from typing import Literal
-from uuid import UUID
+from typing import Any, Literal
 
-from sqlalchemy.orm import InstrumentedAttribute
+from sqlalchemy.orm import QueryableAttribute
 
 from maju.conversations.models import Conversation, Utterance
 from maju.conversations.schemas import MAX_UTTERANCES_PER_CONVERSATION, ConversationFields, UtteranceFields
@@ -17,7 +16,7 @@ from maju.schemas import ApiModel
 from maju.sync.models import SyncedRecord
 
 CollectionName = Literal["conversations", "utterances", "glossaries", "terms", "memories"]
-IdColumn = InstrumentedAttribute[UUID] | InstrumentedAttribute[UUID | None]
+IdColumn = QueryableAttribute[Any]
 
 
 @dataclass(frozen=True, kw_only=True, eq=False)
@@ -29,7 +28,7 @@ class Parent:
     max_child_count: int
     limit_code: str
     # A column of the parent that every change to its children increments.
-    revision_column: InstrumentedAttribute[int] | None = None
+    revision_column: QueryableAttribute[int] | None = None
 
 
 @dataclass(frozen=True, kw_only=True, eq=False)

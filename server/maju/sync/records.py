@@ -77,14 +77,15 @@ async def delete_records(
     versions = await allocate_versions(session, user_id, len(record_ids))
     model = collection.model
     no_id = null().cast(Uuid)
-    parent_column = collection.parent.id_column.expression if collection.parent else no_id
+    parent_column = collection.parent.id_column if collection.parent else no_id
+    source_column = collection.source_column or no_id
     deleted_rows = await session.execute(
         delete(model)
         .where(collection.owner_column == user_id, model.id.in_(record_ids))
         .returning(
             model.id.label("record_id"),
             parent_column.label("parent_id"),
-            (collection.source_column or no_id).label("source_id"),
+            source_column.label("source_id"),
         )
     )
     tombstones = [
