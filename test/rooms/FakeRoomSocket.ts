@@ -3,6 +3,7 @@ import type { RoomSocket } from '../../src/services/rooms/RoomConnection';
 
 /** A room socket whose server side the test plays. */
 export class FakeRoomSocket implements RoomSocket {
+  onopen: (() => void) | null = null;
   onmessage: ((event: MessageEvent) => void) | null = null;
   onclose: ((event: CloseEvent) => void) | null = null;
   isClosed = false;

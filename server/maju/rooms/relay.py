@@ -19,7 +19,6 @@ from maju.rooms.events import EVENT_PAGE_SIZE, get_room_topic, list_events, lock
 from maju.rooms.messages import (
     RoomEventMessage,
     RoomParticipantsMessage,
-    RoomSignalMessage,
     RoomUtterance,
     RoomUtteranceMessage,
 )
@@ -30,6 +29,8 @@ from maju.rooms.schemas import RoomResponse
 
 HEARTBEAT_INTERVAL_SECONDS = 10
 RETRY_DELAY_SECONDS = 1
+# When a process dies, all its clients reconnect at once. They must not take the whole database pool.
+MAX_CONCURRENT_ADMISSIONS = 4
 MAX_QUEUED_FRAMES = 2 * EVENT_PAGE_SIZE
 STATE_EVENT_TYPES = {"join", "leave", "participants", "callState", "kick", "end", "file"}
 
@@ -43,9 +44,6 @@ class Frame:
     text: str
     sequence: int | None = None
     is_final: bool = False
-
-
-PING_FRAME = Frame(RoomSignalMessage(type="ping").model_dump_json())
 
 
 @dataclass(eq=False)
@@ -103,8 +101,6 @@ class RoomRelay:
         if time.monotonic() < self._next_heartbeat_time:
             return
         self._next_heartbeat_time = time.monotonic() + HEARTBEAT_INTERVAL_SECONDS
-        for subscriber in self.subscribers:
-            subscriber.enqueue_frame(PING_FRAME)
         async with self._context.database.begin() as session:
             room = await lock_room(session, self._room_id)
             await record_presence(session, room, {subscriber.user_id for subscriber in self.subscribers})
@@ -145,6 +141,7 @@ class RoomRelays:
     """Runs a relay for each room that has a socket in this process."""
 
     def __init__(self, context: AppContext) -> None:
+        self.admission_slots = asyncio.Semaphore(MAX_CONCURRENT_ADMISSIONS)
         self._context = context
         self._relays: dict[UUID, tuple[RoomRelay, asyncio.Task[None]]] = {}
 

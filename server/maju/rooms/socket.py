@@ -28,10 +28,12 @@ from maju.rooms.messages import (
 from maju.rooms.models import Participant, Room
 from maju.rooms.participants import admit_participant, check_can_write, get_participant
 from maju.rooms.queries import describe_room
-from maju.rooms.relay import HEARTBEAT_INTERVAL_SECONDS, Frame, RoomRelays, Subscriber, serialize_room
+from maju.rooms.relay import Frame, RoomRelays, Subscriber, serialize_room
 from maju.sockets import receive_frame, run_until_first_exit
 
-RECEIVE_TIMEOUT_SECONDS = 3 * HEARTBEAT_INTERVAL_SECONDS
+PING_INTERVAL_SECONDS = 10
+RECEIVE_TIMEOUT_SECONDS = 3 * PING_INTERVAL_SECONDS
+PING_TEXT = RoomSignalMessage(type="ping").model_dump_json()
 
 UTTERANCES = RateLimit(name="room_utterances", window=timedelta(minutes=1), per_subject=240)
 SPEECH_STATES = RateLimit(name="room_speech_states", window=timedelta(minutes=1), per_subject=120)
@@ -47,7 +49,17 @@ class RoomSocket:
     user_id: UUID
 
     async def serve(self, relays: RoomRelays, last_utterance_id: UUID | None) -> None:
-        admission_sequence = await self._admit()
+        await run_until_first_exit(self._relay_room(relays, last_utterance_id), self._send_pings())
+
+    async def _send_pings(self) -> None:
+        """Pings need no database, so an overloaded server does not make its clients reconnect."""
+        while True:
+            await asyncio.sleep(PING_INTERVAL_SECONDS)
+            await self.websocket.send_text(PING_TEXT)
+
+    async def _relay_room(self, relays: RoomRelays, last_utterance_id: UUID | None) -> None:
+        async with relays.admission_slots:
+            admission_sequence = await self._admit()
         # Subscribing before reading the backlog leaves no gap; _send_frames skips the overlap.
         with relays.subscribe(self.room_id, self.user_id, admission_sequence) as subscriber:
             room, participant = await self._send_room()

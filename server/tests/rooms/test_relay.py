@@ -145,10 +145,16 @@ async def test_silent_client_is_disconnected(connect, host, monkeypatch):
     assert await (await connect(host)).wait_for_close() == (4408, "room_timeout")
 
 
-async def test_heartbeat_pings_and_records_presence(short_heartbeat, context, connect, member):
+async def test_client_is_pinged_while_it_waits_for_admission(app, connect, host, monkeypatch):
+    monkeypatch.setattr(socket, "PING_INTERVAL_SECONDS", 0.05)
+    app.state.room_relays.admission_slots = asyncio.Semaphore(0)
+    client = await connect(host, is_refused=True)
+    assert (await client.receive_message("ping"), client.room) == ({"type": "ping"}, None)
+
+
+async def test_heartbeat_records_presence(short_heartbeat, context, connect, member):
     client = await connect(member)
     await expire_presence(context, member)
-    await client.receive_message("ping")
 
     async def is_presence_recorded():
         async with context.database() as session:

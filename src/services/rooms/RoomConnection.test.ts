@@ -91,6 +91,14 @@ describe('RoomConnection', () => {
     expect(sockets[0].isClosed).toBe(true);
   });
 
+  it('waits longer for a server that has accepted the handshake', async () => {
+    const { connection, sockets } = createConnection();
+    await connection.connect();
+    sockets[0].onopen?.();
+    await jest.advanceTimersByTimeAsync(CONNECT_TIMEOUT_MS);
+    expect(sockets[0].isClosed).toBe(false);
+  });
+
   it('doubles the retry delay up to the maximum', async () => {
     const { connection, openSocket } = createConnection();
     const attemptTimes: number[] = [];

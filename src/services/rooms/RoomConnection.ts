@@ -9,7 +9,7 @@ export const MAX_RETRY_DELAY_MS = 15_000;
 /** Kicked; not found; ended, left or full. Reconnecting cannot change these. */
 const FINAL_CLOSE_CODES = [4403, 4404, 4409];
 
-export type RoomSocket = Pick<WebSocket, 'onmessage' | 'onclose' | 'send' | 'close'>;
+export type RoomSocket = Pick<WebSocket, 'onopen' | 'onmessage' | 'onclose' | 'send' | 'close'>;
 
 /** `connected` starts once the backlog has arrived; `closed` is final. */
 export type ConnectionStatus = 'connecting' | 'connected' | 'reconnecting' | 'closed';
@@ -56,6 +56,8 @@ export class RoomConnection {
       socket?.close();
     } else if (socket) {
       this.socket = socket;
+      // After the handshake a busy server is worth waiting for; reconnecting would only add to its load.
+      socket.onopen = () => this.restartHeartbeatTimer();
       socket.onmessage = (event) => this.handleMessage(JSON.parse(event.data) as RoomServerMessage);
       socket.onclose = (event) => this.handleClose(event);
     } else {
@@ -75,9 +77,13 @@ export class RoomConnection {
     this.setStatus('closed');
   }
 
-  private handleMessage(message: RoomServerMessage): void {
+  private restartHeartbeatTimer(): void {
     clearTimeout(this.timer);
     this.timer = setTimeout(() => this.scheduleRetry(), HEARTBEAT_TIMEOUT_MS);
+  }
+
+  private handleMessage(message: RoomServerMessage): void {
+    this.restartHeartbeatTimer();
     switch (message.type) {
       case 'ping':
         // The server drives the heartbeat because Android suspends timers in the background.
@@ -119,6 +125,7 @@ export class RoomConnection {
     clearTimeout(this.timer);
     this.attemptId += 1;
     if (this.socket) {
+      this.socket.onopen = null;
       this.socket.onmessage = null;
       this.socket.onclose = null;
       this.socket.close();
