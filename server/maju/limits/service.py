@@ -8,6 +8,7 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import select, text, update
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from maju.context import AppContext
 from maju.database import get_current_time
@@ -74,13 +75,18 @@ def get_allowances(limit: RateLimit, caller: Caller) -> dict[str, int]:
 
 async def consume_rate_limit(context: AppContext, limit: RateLimit, caller: Caller) -> None:
     """Count one use, and raise RateLimitError if it exceeds limit."""
-    allowances = get_allowances(limit, caller)
     async with context.database.begin() as session:
-        windows = await session.execute(COUNT_USE, {"keys": list(allowances), "window": limit.window})
-        for key, use_count, expires_at in windows:
-            # Raising rolls the count back, so one refused user cannot exhaust a shared address.
-            if use_count > allowances[key]:
-                raise RateLimitError(limit, expires_at)
+        await count_use(session, limit, caller)
+
+
+async def count_use(session: AsyncSession, limit: RateLimit, caller: Caller) -> None:
+    """As consume_rate_limit, in the caller's transaction: a rollback undoes the count."""
+    allowances = get_allowances(limit, caller)
+    windows = await session.execute(COUNT_USE, {"keys": list(allowances), "window": limit.window})
+    for key, use_count, expires_at in windows:
+        # Raising rolls the count back, so one refused user cannot exhaust a shared address.
+        if use_count > allowances[key]:
+            raise RateLimitError(limit, expires_at)
 
 
 async def check_rate_limit(context: AppContext, limit: RateLimit, caller: Caller) -> None:

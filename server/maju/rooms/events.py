@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from maju.conversations.models import Utterance
@@ -13,7 +13,16 @@ from maju.notifications import notify_topic
 from maju.rooms.models import Room, RoomEvent, RoomEventType
 
 EVENT_PAGE_SIZE = 200
-ACTIVITY_EVENT_TYPES = {"utterance", "file", "callState"}
+ACTIVITY_EVENT_TYPES = {"file", "callState"}
+
+# Built once, because every process runs it for every event.
+SELECT_EVENTS = (
+    select(RoomEvent, Utterance)
+    .outerjoin(Utterance, Utterance.id == RoomEvent.utterance_id)
+    .where(RoomEvent.room_id == bindparam("room_id"), RoomEvent.sequence > bindparam("after_sequence"))
+    .order_by(RoomEvent.sequence)
+    .limit(EVENT_PAGE_SIZE)
+)
 
 
 def get_room_topic(room_id: UUID) -> str:
@@ -29,38 +38,20 @@ async def lock_room(session: AsyncSession, room_id: UUID) -> Room:
 
 
 async def append_event(
-    session: AsyncSession,
-    room: Room,
-    event_type: RoomEventType,
-    user_id: UUID | None = None,
-    utterance_id: UUID | None = None,
+    session: AsyncSession, room: Room, event_type: RoomEventType, user_id: UUID | None = None
 ) -> None:
     """Append to the log of room, which session has locked. Every process relays it after the commit."""
     room.last_sequence += 1
     if event_type in ACTIVITY_EVENT_TYPES:
         room.last_activity_at = get_current_time()
-    session.add(
-        RoomEvent(
-            room_id=room.id,
-            sequence=room.last_sequence,
-            type=event_type,
-            user_id=user_id,
-            utterance_id=utterance_id,
-        )
-    )
+    session.add(RoomEvent(room_id=room.id, sequence=room.last_sequence, type=event_type, user_id=user_id))
     await notify_topic(session, get_room_topic(room.id))
 
 
 async def list_events(
     session: AsyncSession, room_id: UUID, after_sequence: int
 ) -> list[tuple[RoomEvent, Utterance | None]]:
-    rows = await session.execute(
-        select(RoomEvent, Utterance)
-        .outerjoin(Utterance, Utterance.id == RoomEvent.utterance_id)
-        .where(RoomEvent.room_id == room_id, RoomEvent.sequence > after_sequence)
-        .order_by(RoomEvent.sequence)
-        .limit(EVENT_PAGE_SIZE)
-    )
+    rows = await session.execute(SELECT_EVENTS, {"room_id": room_id, "after_sequence": after_sequence})
     return [(event, utterance) for event, utterance in rows]
 
 

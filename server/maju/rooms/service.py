@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from maju.accounts.models import User
 from maju.context import AppContext
-from maju.conversations.models import Conversation, Utterance
+from maju.conversations.models import Conversation
 from maju.conversations.service import create_room_conversation
 from maju.conversations.tasks import enqueue_summaries
 from maju.database import get_current_time
@@ -16,7 +16,7 @@ from maju.languages import LanguageCode
 from maju.rooms.codes import UnknownCodeError, assign_code
 from maju.rooms.errors import KickedError, PlusRequiredError, RoomFullError
 from maju.rooms.events import append_event, lock_room
-from maju.rooms.messages import SendSpeechStateMessage, SendUtteranceMessage
+from maju.rooms.messages import SendSpeechStateMessage
 from maju.rooms.models import Participant, ParticipantRole, Room
 from maju.rooms.participants import (
     admit_participant,
@@ -155,34 +155,6 @@ async def end_room(context: AppContext, room_id: UUID, host_id: UUID) -> None:
     async with context.database.begin() as session:
         await end_locked_room(session, await lock_as_host(session, room_id, host_id))
     await enqueue_summaries(context, Conversation.room_id == room_id)
-
-
-async def add_utterance(
-    context: AppContext, room_id: UUID, speaker_id: UUID, message: SendUtteranceMessage
-) -> None:
-    """Append message to the room's log, unless the speaker has sent it before."""
-    async with context.database.begin() as session:
-        room, speaker = await lock_as_participant(session, room_id, speaker_id)
-        if existing := await session.get(Utterance, message.id):
-            if (existing.room_id, existing.speaker_id) != (room_id, speaker_id):
-                raise ApiError(422, "invalid_input", "id belongs to another utterance")
-            return
-        session.add(
-            Utterance(
-                id=message.id,
-                room_id=room_id,
-                speaker_id=speaker_id,
-                speaker_name=speaker.display_name,
-                source_lang=message.source_lang,
-                text=message.text,
-                translations=message.translations,
-                # Device clocks differ; the server's keeps the note in the order of the feed.
-                started_at=get_current_time(),
-                duration_ms=message.duration_ms,
-            )
-        )
-        await session.flush()
-        await append_event(session, room, "utterance", speaker_id, message.id)
 
 
 async def report_speech_state(

@@ -29,13 +29,13 @@ from maju.rooms.models import Participant, Room
 from maju.rooms.participants import admit_participant, check_can_write, get_participant
 from maju.rooms.queries import describe_room
 from maju.rooms.relay import Frame, RoomRelays, Subscriber, serialize_room
+from maju.rooms.utterances import add_utterance
 from maju.sockets import receive_frame, run_until_first_exit
 
 PING_INTERVAL_SECONDS = 10
 RECEIVE_TIMEOUT_SECONDS = 3 * PING_INTERVAL_SECONDS
 PING_TEXT = RoomSignalMessage(type="ping").model_dump_json()
 
-UTTERANCES = RateLimit(name="room_utterances", window=timedelta(minutes=1), per_subject=240)
 SPEECH_STATES = RateLimit(name="room_speech_states", window=timedelta(minutes=1), per_subject=120)
 
 CLIENT_MESSAGE_ADAPTER: TypeAdapter[RoomClientMessage] = TypeAdapter(RoomClientMessage)
@@ -149,12 +149,10 @@ class RoomSocket:
                 subscriber.enqueue_frame(Frame(rejection.model_dump_json()))
 
     async def _handle_message(self, message: RoomClientMessage) -> None:
-        caller = Caller(self.user_id, None)
         if isinstance(message, SendUtteranceMessage):
-            await consume_rate_limit(self.context, UTTERANCES, caller)
-            await service.add_utterance(self.context, self.room_id, self.user_id, message)
+            await add_utterance(self.context, self.room_id, self.user_id, message)
         elif isinstance(message, SendSpeechStateMessage):
             # The indicator is cosmetic, so a refused one is dropped without an answer.
             with suppress(ApiError):
-                await consume_rate_limit(self.context, SPEECH_STATES, caller)
+                await consume_rate_limit(self.context, SPEECH_STATES, Caller(self.user_id, None))
                 await service.report_speech_state(self.context, self.room_id, self.user_id, message)

@@ -1,8 +1,13 @@
+from uuid import UUID
+
 import pytest
 
 from maju.rooms import queries
 from maju.rooms.accounts import transfer_rooms, withdraw_from_rooms
-from tests.support.rooms import create_room, get_error, get_room, join_room
+from maju.rooms.errors import KickedError
+from maju.rooms.messages import SendUtteranceMessage
+from maju.rooms.utterances import add_utterance
+from tests.support.rooms import build_utterance, create_room, get_error, get_room, join_room
 
 
 async def kick_user(caller, room, user):
@@ -120,3 +125,9 @@ async def test_transfer_to_a_member_makes_that_member_the_host(context, host, ro
     transferred_room = await get_room(member, room)
     assert transferred_room["hostId"] == str(member.id)
     assert [participant["role"] for participant in transferred_room["participants"]] == ["host"]
+
+
+async def test_utterance_that_arrives_after_a_kick_is_refused(context, host, room, member):
+    await kick_user(host, room, member)
+    with pytest.raises(KickedError):
+        await add_utterance(context, UUID(room["id"]), member.id, SendUtteranceMessage(**build_utterance()))

@@ -167,8 +167,8 @@ async def test_heartbeat_records_presence(short_heartbeat, context, connect, mem
 async def test_heartbeat_relays_an_event_whose_notification_was_lost(
     short_heartbeat, connect, host, monkeypatch
 ):
+    monkeypatch.setattr(relay, "get_room_topic", lambda room_id: "unrelated")
     client = await connect(host)
-    monkeypatch.setattr(events, "get_room_topic", lambda room_id: "unrelated")
     assert (await client.send_utterance("a"))["text"] == "a"
 
 
