@@ -194,6 +194,13 @@ async def test_silence_is_no_speech(client):
     assert await client.receive_run() == [{"type": "noSpeech", "turnId": 1, "run": 0}]
 
 
+async def test_transcript_marks_glossary_terms(client, context, user):
+    await create_glossary(context, user.id, {"용접": "welding"})
+    await client.send_message("text", text="오늘 용접을 합니다", source="ko", target="en")
+    transcript, *_ = await client.receive_run()
+    assert transcript["termRanges"] == [{"start": 3, "end": 5}]
+
+
 async def test_typed_turn_uses_the_glossary(client, context, user):
     await create_glossary(context, user.id, {"용접": "welding"})
     await client.send_message("text", text="용접", source="ko", target="en")
