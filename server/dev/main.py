@@ -7,6 +7,7 @@ from dev.engines import create_development_engines
 from dev.router import router
 from dev.settings import DevelopmentSettings
 from maju.app import create_app, run_api
+from maju.jobs.queue import declare_job_queue
 from maju.jobs.worker import run_worker
 from maju.migrations import migrate_database
 from maju.settings import load_settings
@@ -20,6 +21,7 @@ def main() -> None:
     if command == "migrate":
         create_database_if_missing(settings.database_url)
         migrate_database(settings.database_url)
+        declare_job_queue(settings)
     elif command == "drop":
         drop_database(settings.database_url)
     elif command == "api":

@@ -18,6 +18,8 @@ from maju.jobs.queue import JobQueue
 from maju.notifications import NotificationListener
 from maju.settings import Settings
 
+MAX_CONCURRENT_LARGE_BODY_COUNT = 3
+
 
 @dataclass(frozen=True, kw_only=True)
 class AppContext:
@@ -28,6 +30,7 @@ class AppContext:
     jobs: JobQueue
     notifications: NotificationListener
     terminology_cache: TerminologyCache
+    large_body_slots: asyncio.Semaphore
 
 
 @asynccontextmanager
@@ -45,6 +48,7 @@ async def open_context(settings: Settings, engines: Engines, jobs: JobQueue) -> 
             jobs=jobs,
             notifications=notifications,
             terminology_cache=TerminologyCache(database),
+            large_body_slots=asyncio.Semaphore(MAX_CONCURRENT_LARGE_BODY_COUNT),
         )
     finally:
         listener_task.cancel()

@@ -4,6 +4,7 @@ import argparse
 
 from maju.app import create_app, run_api
 from maju.engines.factory import create_engines
+from maju.jobs.queue import declare_job_queue
 from maju.jobs.worker import run_worker
 from maju.migrations import migrate_database
 from maju.settings import Settings, load_settings
@@ -16,6 +17,7 @@ def main() -> None:
     settings = load_settings(Settings)
     if command == "migrate":
         migrate_database(settings.database_url)
+        declare_job_queue(settings)
     elif command == "api":
         run_api(create_app(settings, create_engines(settings)), settings)
     else:

@@ -9,6 +9,8 @@ import psycopg
 from sqlalchemy import func, make_url, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from maju.database import CONNECT_TIMEOUT_SECONDS
+
 CHANNEL = "maju_topics"
 RECONNECT_DELAY_SECONDS = 1
 
@@ -49,7 +51,10 @@ class NotificationListener:
 
     async def _listen_until_disconnected(self) -> None:
         async with await psycopg.AsyncConnection.connect(
-            self._connection_string, autocommit=True, keepalives_idle=30
+            self._connection_string,
+            autocommit=True,
+            connect_timeout=CONNECT_TIMEOUT_SECONDS,
+            keepalives_idle=30,
         ) as connection:
             await connection.execute(f"LISTEN {CHANNEL}")
             # Notifications sent before LISTEN are lost, so every subscriber rereads.

@@ -1,23 +1,23 @@
 import os
 from contextlib import AsyncExitStack
-from uuid import UUID, uuid4
+from functools import partial
+from uuid import uuid4
 
 import pytest
 from httpx import ASGITransport, AsyncClient
-from sqlalchemy import create_engine, text, update
+from sqlalchemy import create_engine, text
 
 from dev.databases import create_database_if_missing, drop_database, replace_database_name
 from dev.engines import create_development_engines
 from dev.fakes.behavior import FakeControls
 from dev.settings import DevelopmentSettings
-from maju.accounts.models import User
 from maju.app import create_app
 from maju.database import get_driver_url
 from maju.migrations import migrate_database
 from maju.tables import metadata
 from tests.support.jobs import ManualJobQueue
 from tests.support.servers import serve_app
-from tests.support.users import SignedInUser
+from tests.support.users import create_signed_in_user
 
 
 @pytest.fixture(scope="session")
@@ -88,16 +88,8 @@ async def anonymous_client(create_client):
 
 
 @pytest.fixture
-def create_user(context, anonymous_client, create_client):
-    async def create(ui_language="en", plan="free"):
-        credentials = (await anonymous_client.post("/auth/guest", json={"uiLanguage": ui_language})).json()
-        user_id = UUID(credentials["userId"])
-        async with context.database.begin() as session:
-            await session.execute(update(User).where(User.id == user_id).values(plan=plan))
-        client = await create_client(headers={"Authorization": f"Bearer {credentials['token']}"})
-        return SignedInUser(user_id, credentials["token"], credentials["refreshToken"], client)
-
-    return create
+def create_user(context, create_client):
+    return partial(create_signed_in_user, context, create_client)
 
 
 @pytest.fixture

@@ -1,6 +1,5 @@
 """Stores and reads the chat history."""
 
-import asyncio
 from collections.abc import Sequence
 from uuid import UUID
 
@@ -12,7 +11,7 @@ from sqlalchemy.orm import aliased
 from maju.accounts.models import User
 from maju.companion.message_language import infer_language
 from maju.companion.models import CompanionMessage, MemoryMention
-from maju.companion.photos import MAX_PHOTO_BYTES, InvalidPhotoError, sanitize_photo
+from maju.companion.photos import MAX_PHOTO_BYTES, InvalidPhotoError, sanitize_photo_in_thread
 from maju.companion.schemas import CompanionMessageCreate, CompanionMessagePage, CompanionMessageResponse
 from maju.context import AppContext
 from maju.database import get_current_time
@@ -144,7 +143,7 @@ async def _save_photo(context: AppContext, user_id: UUID, content: bytes) -> UUI
     if len(content) > MAX_PHOTO_BYTES:
         raise ApiError(413, "body_too_large", f"image exceeds {MAX_PHOTO_BYTES} bytes")
     try:
-        photo = await asyncio.to_thread(sanitize_photo, content)
+        photo = await sanitize_photo_in_thread(content)
     except InvalidPhotoError as error:
         raise ApiError(422, "invalid_photo", str(error)) from error
     return (await context.storage.save_file(user_id, photo, "image/jpeg")).id

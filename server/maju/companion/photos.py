@@ -1,12 +1,17 @@
+import asyncio
+from concurrent.futures import ThreadPoolExecutor
 from io import BytesIO
 
 from PIL import Image, ImageOps
 
 MAX_PHOTO_BYTES = 10 * 1024 * 1024
-MAX_SOURCE_PIXELS = 64_000_000
+MAX_SOURCE_PIXELS = 25_000_000
 MAX_EDGE_PIXELS = 1280
 JPEG_QUALITY = 82
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP", "GIF")
+
+# Decoding takes 8 bytes or more per pixel, so a process decodes one photo at a time.
+photo_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="photo")
 
 
 class InvalidPhotoError(ValueError):
@@ -30,3 +35,7 @@ def sanitize_photo(content: bytes) -> bytes:
     output = BytesIO()
     flattened.save(output, "JPEG", quality=JPEG_QUALITY)
     return output.getvalue()
+
+
+async def sanitize_photo_in_thread(content: bytes) -> bytes:
+    return await asyncio.get_running_loop().run_in_executor(photo_executor, sanitize_photo, content)

@@ -19,6 +19,7 @@ from maju.companion.schemas import (
 from maju.context import Context
 from maju.errors import ApiError
 from maju.limits.dependencies import ENGINE_CALLS, MEGABYTE, SMALL_BODY_SIZE, WRITES, limit_rate
+from maju.limits.large_bodies import LargeJsonRoute
 from maju.limits.service import RateLimit
 
 # A 10 MB photo in base64, with its text.
@@ -28,7 +29,9 @@ CHAT_MESSAGES = RateLimit(name="chat_messages", window=timedelta(minutes=1), per
 # Without these headers a reverse proxy buffers the whole reply.
 STREAM_HEADERS = {"Cache-Control": "no-cache", "X-Accel-Buffering": "no"}
 
-router = APIRouter(prefix="/companion", tags=["companion"], max_body_size=SMALL_BODY_SIZE)
+router = APIRouter(
+    prefix="/companion", tags=["companion"], max_body_size=SMALL_BODY_SIZE, route_class=LargeJsonRoute
+)
 
 
 @router.get("/messages")

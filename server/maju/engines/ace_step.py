@@ -5,8 +5,15 @@ from typing import Any
 import httpx
 from pydantic import BaseModel, Field, RootModel, SecretStr
 
+from maju.engines.audio_types import detect_audio_type
 from maju.engines.chat_messages import estimate_tokens
-from maju.engines.engine_client import ENGINE_TIMEOUT_SECONDS, convert_http_errors, parse_engine_json
+from maju.engines.concurrency import limit_duration
+from maju.engines.engine_client import (
+    ENGINE_TIMEOUT_SECONDS,
+    convert_http_errors,
+    parse_engine_json,
+    read_response_body,
+)
 from maju.engines.errors import EngineError
 from maju.engines.song_maker import SongAudio, SongGenerationError
 from maju.languages import LanguageCode
@@ -89,14 +96,20 @@ class AceStepSongMaker:
         # An absolute URL would carry the API key to another host.
         if not path.startswith(AUDIO_PATH_PREFIX):
             raise SongGenerationError(f"the file of task {task_id} is not under {AUDIO_PATH_PREFIX}")
-        return SongAudio(await self._send("GET", path), "audio/mpeg")
+        content = await self._send("GET", path)
+        if media_type := detect_audio_type(content):
+            return SongAudio(content, media_type)
+        raise SongGenerationError(f"the file of task {task_id} is neither MP3 nor WAV")
 
     async def _send(self, method: str, path: str, body: dict[str, Any] | None = None) -> bytes:
         with convert_http_errors():
-            response = await self._http_client.request(method, path, json=body)
-        if not response.is_success:
-            raise EngineError(f"engine returned HTTP {response.status_code}")
-        return response.content
+            async with (
+                limit_duration(ENGINE_TIMEOUT_SECONDS),
+                self._http_client.stream(method, path, json=body) as response,
+            ):
+                if not response.is_success:
+                    raise EngineError(f"engine returned HTTP {response.status_code}")
+                return await read_response_body(response)
 
 
 def create_song_maker(settings: Settings) -> AceStepSongMaker | None:

@@ -128,7 +128,7 @@ class ChatClient:
         choice = parse_engine_json(response, Completion).choices[0]
         if choice.finish_reason == "length":
             raise EngineOutputError(f"reply was truncated at max_tokens ({body['max_tokens']})")
-        content = (choice.message.content or "").replace("\x00", "").strip()
+        content = (choice.message.content or "").strip()
         if not content:
             raise EngineOutputError("reply is empty")
         return content

@@ -1,6 +1,8 @@
 """HTTP access to one engine endpoint, with its concurrency limit, timeout and retries."""
 
 import asyncio
+import re
+import time
 from collections.abc import AsyncGenerator, Iterator, Mapping
 from contextlib import aclosing, contextmanager
 from typing import Any, TypeVar
@@ -15,6 +17,12 @@ ENGINE_TIMEOUT_SECONDS = 15
 RETRY_STATUS_CODES = (429, 503)
 INITIAL_RETRY_DELAY_SECONDS = 0.1
 MAX_RETRY_DELAY_SECONDS = 2
+# Several minutes of uncompressed speech.
+MAX_RESPONSE_BYTES = 32 * 1024 * 1024
+MAX_STREAM_BYTES = 2 * 1024 * 1024
+MAX_STREAM_DURATION_SECONDS = 300
+# The first alternative skips an escaped backslash, which does not start an escape.
+NUL_ESCAPE_PATTERN = re.compile(rb"(\\\\)|\\u0000")
 
 ModelType = TypeVar("ModelType", bound=BaseModel)
 
@@ -29,8 +37,10 @@ def resolve_endpoint_url(url: str, default_path: str) -> str:
 
 
 def parse_engine_json(data: bytes | str, model: type[ModelType]) -> ModelType:
+    """Drop NUL from every string, because PostgreSQL cannot store it."""
+    encoded_data = data.encode() if isinstance(data, str) else data
     try:
-        return model.model_validate_json(data)
+        return model.model_validate_json(NUL_ESCAPE_PATTERN.sub(rb"\1", encoded_data))
     except ValidationError as error:
         raise EngineOutputError(f"engine response is not a valid {model.__name__}") from error
 
@@ -43,6 +53,34 @@ def convert_http_errors() -> Iterator[None]:
         raise EngineTimeoutError("engine connection timed out") from error
     except httpx.HTTPError as error:
         raise EngineError(f"engine connection failed with {type(error).__name__}") from error
+
+
+def check_response_size(response_bytes: int, max_bytes: int) -> None:
+    if response_bytes > max_bytes:
+        raise EngineOutputError(f"engine response exceeds {max_bytes} bytes")
+
+
+async def read_response_body(response: httpx.Response) -> bytes:
+    body = bytearray()
+    async for chunk in response.aiter_bytes():
+        body += chunk
+        check_response_size(len(body), MAX_RESPONSE_BYTES)
+    return bytes(body)
+
+
+async def iterate_response_lines(response: httpx.Response) -> AsyncGenerator[str, None]:
+    """Unlike aiter_lines, this is bounded, and does not split at U+2028, which a JSON string may hold."""
+    deadline = time.monotonic() + MAX_STREAM_DURATION_SECONDS
+    response_bytes, partial_line = 0, b""
+    async for chunk in response.aiter_bytes():
+        response_bytes += len(chunk)
+        check_response_size(response_bytes, MAX_STREAM_BYTES)
+        if time.monotonic() > deadline:
+            raise EngineTimeoutError(f"engine stream did not end within {MAX_STREAM_DURATION_SECONDS} s")
+        *lines, partial_line = (partial_line + chunk).split(b"\n")
+        for line in lines:
+            yield line.decode(errors="replace")
+    yield partial_line.decode(errors="replace")
 
 
 class EngineClient:
@@ -81,8 +119,8 @@ class EngineClient:
             async with self._limiter.acquire_slot(priority, timeout_seconds):
                 async with limit_duration(timeout_seconds):
                     response = await self._send_with_retries(request)
-                async with aclosing(response):
-                    async for line in response.aiter_lines():
+                async with aclosing(response), aclosing(iterate_response_lines(response)) as lines:
+                    async for line in lines:
                         yield line
 
     async def _fetch_body(self, request: httpx.Request, priority: Priority, timeout_seconds: float) -> bytes:
@@ -92,7 +130,7 @@ class EngineClient:
                 limit_duration(timeout_seconds),
                 aclosing(await self._send_with_retries(request)) as response,
             ):
-                return await response.aread()
+                return await read_response_body(response)
 
     async def _send_with_retries(self, request: httpx.Request) -> httpx.Response:
         """Retry while the engine is loading or its queue is full. The caller bounds the duration."""

@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 
+from maju.engines.audio_types import detect_audio_type
 from maju.engines.concurrency import Priority
 from maju.engines.engine_client import EngineClient
 from maju.engines.errors import EngineError
@@ -9,7 +10,6 @@ from maju.engines.text_to_speech import AudioClip, SynthesisTask, choose_voice
 from maju.languages import LanguageCode
 
 SPEECH_PATH = "/v1/audio/speech"
-MP3_SIGNATURES = (b"ID3", b"\xff")
 
 
 class HttpTextToSpeech:
@@ -35,8 +35,6 @@ class HttpTextToSpeech:
         }
         data = await self._client.post_json(body, priority)
         # Some servers return WAV for every response_format.
-        if data.startswith(b"RIFF"):
-            return AudioClip(data, "audio/wav")
-        if data.startswith(MP3_SIGNATURES):
-            return AudioClip(data, "audio/mpeg")
+        if mime_type := detect_audio_type(data):
+            return AudioClip(data, mime_type)
         raise EngineError("speech response is neither MP3 nor WAV")

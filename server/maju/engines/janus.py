@@ -14,7 +14,12 @@ from maju.engines.call_media import (
     SubscriberOffer,
 )
 from maju.engines.errors import EngineError
-from maju.engines.janus_connection import JanusConnection, JanusMessage, connect_to_janus
+from maju.engines.janus_connection import (
+    JanusConnection,
+    JanusMessage,
+    connect_to_janus,
+    convert_malformed_replies,
+)
 from maju.settings import Settings
 
 ROOM_EXISTS_ERROR = 427
@@ -85,16 +90,20 @@ class JanusMediaSession:
         )
 
     async def receive_events(self) -> AsyncIterator[MediaEvent]:
-        await self._subscribe_to_publishers(self._join_result)
-        while True:
-            message = await self._connection.receive_message()
-            # A publisher may leave between its announcement and our subscription.
-            data = get_plugin_data(message, ignored_error_code=NO_SUCH_FEED_ERROR)
-            if message["janus"] in ("hangup", "detached", "timeout") or data.get("videoroom") == "destroyed":
-                raise EngineError(f"Janus ended the session with {message['janus']}")
-            await self._subscribe_to_publishers(data)
-            if event := convert_to_event(message, data, self._handle_ids["publisher"]):
-                yield event
+        with convert_malformed_replies():
+            await self._subscribe_to_publishers(self._join_result)
+            while True:
+                message = await self._connection.receive_message()
+                # A publisher may leave between its announcement and our subscription.
+                data = get_plugin_data(message, ignored_error_code=NO_SUCH_FEED_ERROR)
+                if (
+                    message["janus"] in ("hangup", "detached", "timeout")
+                    or data.get("videoroom") == "destroyed"
+                ):
+                    raise EngineError(f"Janus ended the session with {message['janus']}")
+                await self._subscribe_to_publishers(data)
+                if event := convert_to_event(message, data, self._handle_ids["publisher"]):
+                    yield event
 
     async def _subscribe_to_publishers(self, data: JanusMessage) -> None:
         """One request per publisher, so that one who has left does not fail the others."""
@@ -110,6 +119,19 @@ class JanusMediaSession:
         await self._connection.send_message(create_plugin_message(self._handle_ids[role], body, **fields))
 
 
+async def join_as_publisher(connection: JanusConnection, call_id: UUID, member_id: UUID) -> JanusMediaSession:
+    handle_ids: dict[ConnectionRole, int] = {
+        "publisher": await connection.attach_handle(),
+        "subscriber": await connection.attach_handle(),
+    }
+    create_body = {"request": "create", "room": str(call_id), **ROOM_OPTIONS}
+    reply = await connection.request_reply(create_plugin_message(handle_ids["publisher"], create_body))
+    get_plugin_data(reply, ignored_error_code=ROOM_EXISTS_ERROR)
+    join_body = {"request": "join", "ptype": "publisher", "room": str(call_id), "id": str(member_id)}
+    reply = await connection.request_reply(create_plugin_message(handle_ids["publisher"], join_body))
+    return JanusMediaSession(connection, handle_ids, get_plugin_data(reply))
+
+
 class JanusCallMedia:
     def __init__(self, url: str, api_secret: str | None) -> None:
         self._url = url
@@ -118,23 +140,15 @@ class JanusCallMedia:
     @asynccontextmanager
     async def open_session(self, call_id: UUID, member_id: UUID) -> AsyncIterator[JanusMediaSession]:
         async with connect_to_janus(self._url, self._api_secret) as connection:
-            handle_ids: dict[ConnectionRole, int] = {
-                "publisher": await connection.attach_handle(),
-                "subscriber": await connection.attach_handle(),
-            }
-            create_body = {"request": "create", "room": str(call_id), **ROOM_OPTIONS}
-            reply = await connection.request_reply(
-                create_plugin_message(handle_ids["publisher"], create_body)
-            )
-            get_plugin_data(reply, ignored_error_code=ROOM_EXISTS_ERROR)
-            join_body = {"request": "join", "ptype": "publisher", "room": str(call_id), "id": str(member_id)}
-            reply = await connection.request_reply(create_plugin_message(handle_ids["publisher"], join_body))
-            yield JanusMediaSession(connection, handle_ids, get_plugin_data(reply))
+            with convert_malformed_replies():
+                session = await join_as_publisher(connection, call_id, member_id)
+            yield session
 
     async def close_call(self, call_id: UUID) -> None:
         async with connect_to_janus(self._url, self._api_secret) as connection:
-            body = {"request": "destroy", "room": str(call_id)}
-            await connection.request_reply(create_plugin_message(await connection.attach_handle(), body))
+            with convert_malformed_replies():
+                body = {"request": "destroy", "room": str(call_id)}
+                await connection.request_reply(create_plugin_message(await connection.attach_handle(), body))
 
 
 def create_call_media(settings: Settings) -> JanusCallMedia | None:

@@ -2,8 +2,8 @@
 
 import asyncio
 import json
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from collections.abc import AsyncIterator, Iterator
+from contextlib import asynccontextmanager, contextmanager
 from typing import Any
 from uuid import uuid4
 
@@ -18,6 +18,15 @@ KEEPALIVE_INTERVAL_SECONDS = 20
 REPLY_TIMEOUT_SECONDS = 10
 
 JanusMessage = dict[str, Any]
+
+
+@contextmanager
+def convert_malformed_replies() -> Iterator[None]:
+    """Janus's messages are read without a schema, so a malformed one fails where it is accessed."""
+    try:
+        yield
+    except (AttributeError, LookupError, TypeError, ValueError) as error:
+        raise EngineError(f"Janus sent a malformed message ({type(error).__name__})") from error
 
 
 class JanusConnection:
@@ -61,12 +70,13 @@ async def connect_to_janus(url: str, api_secret: str | None) -> AsyncIterator[Ja
     try:
         async with connect(url, subprotocols=[Subprotocol("janus-protocol")], proxy=None) as socket:
             connection = JanusConnection(socket, api_secret)
-            await connection.create_session()
+            with convert_malformed_replies():
+                await connection.create_session()
             keepalive_task = asyncio.create_task(connection.send_keepalives())
             try:
                 yield connection
             finally:
                 keepalive_task.cancel()
                 await asyncio.gather(keepalive_task, return_exceptions=True)
-    except (OSError, WebSocketException, json.JSONDecodeError) as error:
+    except (OSError, WebSocketException) as error:
         raise EngineError(f"Janus connection failed with {type(error).__name__}") from error

@@ -41,6 +41,21 @@ def create_celery_app(settings: Settings) -> Celery:
     return celery_app
 
 
+def publish_task(celery_app: Celery, task_name: str, arguments: tuple[object, ...] = ()) -> None:
+    """Use a new connection: a kept producer whose retries ran out in an outage fails from then on."""
+    with celery_app.connection_for_write() as connection:
+        celery_app.send_task(task_name, arguments, connection=connection)
+
+
+def declare_job_queue(settings: Settings) -> None:
+    """The database broker creates its tables on first use, which fails if two processes do so at once."""
+    if settings.celery_broker_url:
+        return
+    celery_app = create_celery_app(settings)
+    with celery_app.connection_for_write() as connection:
+        connection.SimpleQueue(celery_app.conf.task_default_queue).close()
+
+
 class CeleryJobQueue:
     def __init__(self, celery_app: Celery) -> None:
         self._celery_app = celery_app
@@ -49,7 +64,7 @@ class CeleryJobQueue:
         trace = get_trace()
         arguments = (record_id, trace.request_id, trace.user_id)
         try:
-            await asyncio.to_thread(self._celery_app.send_task, job.__name__, arguments)
+            await asyncio.to_thread(publish_task, self._celery_app, job.__name__, arguments)
         except Exception:
             # The pending state is in the record's row, so a periodic job queues it again.
             logger.exception("could not enqueue job %s", job.__name__)

@@ -3,12 +3,12 @@
 import pytest
 
 from tests.support.database_proxy import DatabaseProxy
+from tests.support.pending_jobs import get_song_state, request_song
 from tests.support.processes import STARTUP_TIMEOUT_SECONDS, run_api_process, run_process
 from tests.support.rooms import build_utterance, create_room, get_error, join_room, open_room_socket
-from tests.support.summaries import get_summary_state, request_summary
 from tests.support.waiting import wait_until
 
-# More than the listener, the scheduler and the consumer each need to fail a reconnection.
+# Enough for the listener, the consumer and the scheduler each to run out of retries.
 OUTAGE_REFUSAL_COUNT = 20
 
 
@@ -68,19 +68,19 @@ async def test_room_socket_resumes_after_an_outage(proxy, api_address, server_ad
 
 
 async def test_worker_and_scheduler_resume_after_an_outage(proxy, process_settings, user):
-    """user's API queues nothing on Celery, so only the scheduler can start these summaries."""
+    """user's API queues nothing on Celery, so only the scheduler can start these songs."""
 
-    async def wait_for_summary(conversation):
-        async def is_done():
-            return await get_summary_state(user, conversation) == "done"
+    async def wait_for_song(song):
+        async def is_ready():
+            return await get_song_state(user, song) == "ready"
 
-        await wait_until(is_done, STARTUP_TIMEOUT_SECONDS, poll_interval_seconds=0.25)
+        await wait_until(is_ready, STARTUP_TIMEOUT_SECONDS, poll_interval_seconds=0.25)
 
     async with run_process("worker", process_settings):
-        await wait_for_summary(await request_summary(user))
+        await wait_for_song(await request_song(user))
         proxy.begin_outage()
-        conversation = await request_summary(user)
+        song = await request_song(user)
         await wait_until(lambda: proxy.refused_count >= OUTAGE_REFUSAL_COUNT, STARTUP_TIMEOUT_SECONDS)
         proxy.end_outage()
 
-        await wait_for_summary(conversation)
+        await wait_for_song(song)

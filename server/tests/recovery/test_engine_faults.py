@@ -13,9 +13,9 @@ from maju.engines.factory import create_engines
 from tests.support import stub_engine as stub
 from tests.support.example_requests import Scenario, prepare_request
 from tests.support.openapi import OPERATIONS
+from tests.support.pending_jobs import get_song_state, get_summary_state, request_song, request_summary
 from tests.support.rooms import create_room, get_error
 from tests.support.servers import connect_socket, serve_app
-from tests.support.summaries import get_summary_state, request_summary
 
 LIVE_OPERATION_IDS = [
     "transcribe_audio",
@@ -31,7 +31,9 @@ NONSENSE_RESPONSES = {
     "empty": Response,
     "html": lambda: Response(b"<html>\x00\xfe</html>"),
     "wrong_types": lambda: Response(b'{"text": 1, "choices": [null], "data": 1}'),
-    "lone_surrogate": lambda: Response(b'{"text": "\\ud800", "choices": [{"message": {"content": "\\ud800"}}]}'),
+    "lone_surrogate": lambda: Response(
+        b'{"text": "\\ud800", "choices": [{"message": {"content": "\\ud800"}}]}'
+    ),
     "broken_encoding": lambda: Response(b"not gzip", headers={"Content-Encoding": "gzip"}),
     "endless_body": lambda: stub.create_endless_response(b"x" * 1_000_000),
     "endless_reply": lambda: stub.create_endless_response(stub.create_event("again " * 100_000)),
@@ -74,7 +76,9 @@ def answer_with(stub_engine, create_response):
 
 async def get_turn_failure(address, user):
     async with connect_socket(address, "/interpreter", user.token) as socket:
-        await socket.send(json.dumps({"type": "text", "turnId": 1, "text": "네", "source": "ko", "target": "en"}))
+        await socket.send(
+            json.dumps({"type": "text", "turnId": 1, "text": "네", "source": "ko", "target": "en"})
+        )
         async for frame in socket:
             if (message := json.loads(frame))["type"] == "failed":
                 return message["stage"], message["code"]
@@ -86,14 +90,6 @@ async def get_call_close_reason(address, user):
     async with connect_socket(address, f"/rooms/{room['id']}/call?kind=voice", user.token) as socket:
         await socket.wait_closed()
     return socket.close_reason
-
-
-async def create_song(user):
-    return (await user.client.post("/songs", json={"lyrics": "Happy birthday", "style": "pop"})).json()
-
-
-async def get_song_state(user, song):
-    return (await user.client.get(f"/songs/{song['id']}")).json()["state"]
 
 
 async def test_hanging_engines_time_out_and_serve_again(address, send_request, stub_engine, user):
@@ -125,7 +121,7 @@ async def test_nonsense_fails_the_request(address, send_request, stub_engine, us
 @pytest.mark.parametrize("name", NONSENSE_RESPONSES)
 async def test_nonsense_leaves_no_job_pending(run_jobs, stub_engine, user, name):
     answer_with(stub_engine, NONSENSE_RESPONSES[name])
-    conversation, song = await request_summary(user), await create_song(user)
+    conversation, song = await request_summary(user), await request_song(user)
 
     await run_jobs()
 
@@ -142,7 +138,7 @@ async def test_song_that_is_not_audio_fails(run_jobs, stub_engine, user):
         return Response("<html>") if request.method == "GET" else await stub.answer_correctly(request)
 
     stub_engine.answer = answer
-    song = await create_song(user)
+    song = await request_song(user)
 
     await run_jobs()
 

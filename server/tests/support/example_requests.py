@@ -181,7 +181,11 @@ PREPARERS = {
     "merge_guest": prepare_merge,
     "submit_receipt": prepare_receipt,
     "list_companion_messages": use_values(before=2**40),
-    "send_companion_message": use_values(image=None, text=f"I work at a shipyard. {EXAMPLE_TEXT}", lunarOccurrences={str(uuid4()): "2027-02-21"}),
+    "send_companion_message": use_values(
+        image=None,
+        text=f"I work at a shipyard. {EXAMPLE_TEXT}",
+        lunarOccurrences={str(uuid4()): "2027-02-21"},
+    ),
     "extract_memories": call_first("send_companion_message"),
     "start_word_chain": use_values(language="en"),
     **dict.fromkeys(

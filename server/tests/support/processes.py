@@ -1,7 +1,8 @@
-"""Runs the production entry in a child process."""
+"""Runs the production entry in a child process, the API under a memory limit."""
 
 import asyncio
 import os
+import resource
 import socket
 import sys
 from contextlib import asynccontextmanager, suppress
@@ -13,6 +14,12 @@ from tests.support.waiting import wait_until
 
 SERVER_DIRECTORY = Path(__file__).parents[2]
 STARTUP_TIMEOUT_SECONDS = 60
+# Linux counts thread stacks towards this too. macOS does not enforce it.
+MEMORY_LIMIT_BYTES = 768 * 1024 * 1024
+
+
+def limit_memory():
+    resource.setrlimit(resource.RLIMIT_DATA, (MEMORY_LIMIT_BYTES, MEMORY_LIMIT_BYTES))
 
 
 def find_free_port():
@@ -27,7 +34,9 @@ async def run_process(command, settings_values):
     process = await asyncio.create_subprocess_exec(
         *[sys.executable, "-m", "maju.main", command],
         cwd=settings_values["storage_directory"],
-        env=os.environ | variables | {"PYTHONPATH": str(SERVER_DIRECTORY)},
+        # OpenBLAS would reserve a buffer for each core.
+        env=os.environ | variables | {"PYTHONPATH": str(SERVER_DIRECTORY), "OPENBLAS_NUM_THREADS": "1"},
+        preexec_fn=limit_memory if command == "api" else None,
     )
     try:
         yield process

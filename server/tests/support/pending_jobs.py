@@ -1,3 +1,5 @@
+"""Records whose background job is pending."""
+
 from maju.conversations.tasks import MIN_SUMMARY_UTTERANCE_COUNT
 from tests.support.sync import build_conversation, build_utterance, create_record, pull_changes, push_batch
 
@@ -14,3 +16,11 @@ async def request_summary(user):
 async def get_summary_state(user, conversation):
     conversations = (await pull_changes(user))["conversations"]
     return next(item["summaryState"] for item in conversations if item["id"] == conversation["id"])
+
+
+async def request_song(user):
+    return (await user.client.post("/songs", json={"lyrics": "Happy birthday", "style": "pop"})).json()
+
+
+async def get_song_state(user, song):
+    return (await user.client.get(f"/songs/{song['id']}")).json()["state"]
