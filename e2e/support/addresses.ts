@@ -4,3 +4,7 @@ export const API_PORT = WEB_PORT + 1;
 
 export const WEB_URL = `http://127.0.0.1:${WEB_PORT}`;
 export const API_URL = `http://127.0.0.1:${API_PORT}`;
+
+const databaseUrl = new URL(process.env.DATABASE_URL ?? 'postgresql://localhost');
+databaseUrl.pathname = `maju_e2e_${WEB_PORT}`;
+export const DATABASE_URL = databaseUrl.href;

@@ -6,11 +6,11 @@ import path from 'node:path';
 
 import { findPython, ROOT_DIRECTORY, SERVER_DIRECTORY } from '../../scripts/prerequisites';
 import { exitOnSignals, runOrExit, startLinkedProcess } from '../../scripts/processes';
-import { API_PORT, API_URL, WEB_PORT } from './addresses';
+import { API_PORT, API_URL, DATABASE_URL, WEB_PORT } from './addresses';
 import { serveWebBuild } from './serveWebBuild';
 
-const databaseUrl = new URL(process.env.DATABASE_URL ?? 'postgresql://localhost');
-databaseUrl.pathname = `maju_e2e_${WEB_PORT}`;
+/** A finished web export to serve instead of the development entry. */
+const buildDirectory = process.env.E2E_BUILD_DIRECTORY;
 
 const python = findPython();
 // Another working directory and a short environment keep a developer's engine settings out of the tests.
@@ -26,7 +26,7 @@ const serverOptions = {
     // Celery warns at length when CI runs it as root.
     PYTHONWARNINGS: "ignore:You're running the worker",
     API_PORT: String(API_PORT),
-    DATABASE_URL: databaseUrl.href,
+    DATABASE_URL,
     JANUS_URL: process.env.E2E_JANUS_URL,
     JANUS_API_SECRET: process.env.E2E_JANUS_API_SECRET,
     LOG_LEVEL: 'ERROR',
@@ -44,10 +44,10 @@ process.on('exit', () => {
   rmSync(workingDirectory, { recursive: true, force: true });
 });
 
-if (!process.env.E2E_SKIP_EXPORT) {
+if (!buildDirectory && !process.env.E2E_SKIP_EXPORT) {
   runOrExit('npx', ['expo', 'export', '--platform', 'web', '--no-minify', '--max-workers', '2'], {
     cwd: path.join(ROOT_DIRECTORY, 'dev'),
     env: { ...process.env, EXPO_OFFLINE: '1' },
   });
 }
-serveWebBuild(path.join(ROOT_DIRECTORY, 'dev/dist'), WEB_PORT, API_URL);
+serveWebBuild(path.resolve(ROOT_DIRECTORY, buildDirectory ?? 'dev/dist'), WEB_PORT, API_URL);
