@@ -1,6 +1,7 @@
 import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { useEffect } from 'react';
 
+import { sheetLoader } from '../components/overlay/sheetLoader';
 import { getTextDirection } from '../constants/languages';
 import { colors } from '../constants/theme';
 import { OnboardingScreen } from '../screens/Onboarding/OnboardingScreen';
@@ -25,6 +26,11 @@ useSessionStore.subscribe((session, previous) => {
   }
 });
 
+function prefetchModules(): void {
+  sheetLoader.load();
+  prefetchScreens();
+}
+
 /** Shows onboarding until an account exists. The navigator mounts afterwards and follows the pending link. */
 export function AppNavigation() {
   const userId = useSessionStore((state) => state.userId);
@@ -43,7 +49,7 @@ export function AppNavigation() {
       direction={getTextDirection(language)}
       linking={linkingOptions}
       documentTitle={documentTitle}
-      onReady={prefetchScreens}
+      onReady={prefetchModules}
     >
       <RootNavigator />
     </NavigationContainer>
