@@ -1,5 +1,5 @@
 import type Fuse from 'fuse.js';
-import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import { normalizeSearchText } from '../utils/searchText';
 
@@ -15,7 +15,7 @@ export function useSearch<Item>(
   query: string,
   getText: (item: Item) => string,
 ): readonly Item[] {
-  const normalizedQuery = normalizeSearchText(useDeferredValue(query));
+  const normalizedQuery = normalizeSearchText(query);
   const isSearching = normalizedQuery !== '';
   const [FuzzyIndex, setFuzzyIndex] = useState<typeof Fuse>();
 

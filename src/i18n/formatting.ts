@@ -13,6 +13,7 @@ const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 // Constructing an Intl formatter costs far more than using one, and lists format every row.
 const dateFormats = new Map<string, Intl.DateTimeFormat>();
+const numberFormats = new Map<string, Intl.NumberFormat>();
 
 /** Formats with any Intl options, always in the Gregorian calendar. */
 export function formatDateTime(
@@ -55,7 +56,10 @@ export function formatNumber(
   language: LanguageCode,
   options?: Intl.NumberFormatOptions,
 ): string {
-  return new Intl.NumberFormat(LANGUAGES[language].locale, options).format(value);
+  const cacheKey = `${language} ${JSON.stringify(options)}`;
+  const format = numberFormats.get(cacheKey) ?? new Intl.NumberFormat(LANGUAGES[language].locale, options);
+  numberFormats.set(cacheKey, format);
+  return format.format(value);
 }
 
 /** "340 KB" or "2.5 MB" */

@@ -18,6 +18,21 @@ function compareStrings(first: string, second: string): number {
   return first < second ? -1 : Number(first > second);
 }
 
+/** Groups by `createdAt` first: an import's terms share it, and comparing equal strings is the slow case. */
+function sortTerms(terms: readonly Term[]): Term[] {
+  const groups = new Map<string, Term[]>();
+  for (const term of terms) {
+    const group = groups.get(term.createdAt);
+    if (group) group.push(term);
+    else groups.set(term.createdAt, [term]);
+  }
+  return [...groups]
+    .sort(([firstTime], [secondTime]) => compareStrings(secondTime, firstTime))
+    .flatMap(([, group]) =>
+      group.sort((first, second) => compareStrings(first.sourceText, second.sourceText)),
+    );
+}
+
 /** Returns the glossaries, oldest first, or undefined while they load. */
 export function useGlossaries(): Glossary[] | undefined {
   const glossaries = useRecords('glossaries');
@@ -30,17 +45,7 @@ export function useGlossaries(): Glossary[] | undefined {
 /** Returns a glossary's terms, newest first and each import by source text, or undefined while they load. */
 export function useTerms(glossaryId: string): Term[] | undefined {
   const terms = useRecords('terms', glossaryId);
-  return useMemo(
-    () =>
-      terms
-        ?.slice()
-        .sort(
-          (first, second) =>
-            compareStrings(second.createdAt, first.createdAt) ||
-            compareStrings(first.sourceText, second.sourceText),
-        ),
-    [terms],
-  );
+  return useMemo(() => terms && sortTerms(terms), [terms]);
 }
 
 /** Returns the number of terms in `glossaries`, or undefined while any of them loads. */

@@ -9,15 +9,25 @@ const FUZZY_THRESHOLD = 0.34;
 
 /** Keyed by record identity: an edited term is a new object. */
 const searchTexts = new WeakMap<TermDraft, string>();
+const searchTextsByList = new WeakMap<readonly TermDraft[], string[]>();
 
 /** Returns the term's fields, normalized, each between two line feeds. */
 function getSearchText(term: TermDraft): string {
   let text = searchTexts.get(term);
   if (text === undefined) {
-    text = `\n${normalizeSearchText(`${term.sourceText}\n${term.targetText}\n${term.note ?? ''}`)}\n`;
+    const fields = normalizeSearchText(`${term.sourceText}\n${term.targetText}\n${term.note ?? ''}`);
+    // `join` copies now. A concatenation would be copied by its first `includes`, during a search.
+    text = ['', fields, ''].join('\n');
     searchTexts.set(term, text);
   }
   return text;
+}
+
+/** Returns the search text of each of `terms`, by index. */
+function getSearchTexts(terms: readonly TermDraft[]): string[] {
+  const texts = searchTextsByList.get(terms) ?? terms.map(getSearchText);
+  searchTextsByList.set(terms, texts);
+  return texts;
 }
 
 /** Normalizes `terms` in batches between frames, ahead of the first search. Returns a cancel function. */
@@ -27,6 +37,7 @@ export function prepareSearch(terms: readonly TermDraft[]): () => void {
     timeout = setTimeout(() => {
       terms.slice(offset, offset + INDEX_BATCH_SIZE).forEach(getSearchText);
       if (offset + INDEX_BATCH_SIZE < terms.length) scheduleBatch(offset + INDEX_BATCH_SIZE);
+      else getSearchTexts(terms);
     });
   }
   scheduleBatch(0);
@@ -41,13 +52,13 @@ export function findSubstringMatches<Item extends TermDraft>(terms: readonly Ite
   const exactMatches: Item[] = [];
   const prefixMatches: Item[] = [];
   const otherMatches: Item[] = [];
-  for (const term of terms) {
-    const text = getSearchText(term);
-    if (!text.includes(substring)) continue;
+  getSearchTexts(terms).forEach((text, index) => {
+    if (!text.includes(substring)) return;
+    const term = terms[index];
     if (text.includes(wholeField)) exactMatches.push(term);
     else if (text.includes(prefix)) prefixMatches.push(term);
     else otherMatches.push(term);
-  }
+  });
   return exactMatches.concat(prefixMatches, otherMatches);
 }
 
@@ -56,15 +67,14 @@ function selectFuzzyCandidates<Item extends TermDraft>(terms: readonly Item[], p
   const bigrams = Array.from({ length: pattern.length - 1 }, (_, index) => pattern.slice(index, index + 2));
   const maxMissCount = Math.min(bigrams.length - 1, MAX_MISSED_BIGRAM_COUNT);
   const termsByMissCount: Item[][] = bigrams.map(() => []);
-  for (const term of terms) {
-    const text = getSearchText(term);
+  getSearchTexts(terms).forEach((text, index) => {
     let missCount = 0;
     for (const bigram of bigrams) {
       if (!text.includes(bigram)) missCount += 1;
       if (missCount > maxMissCount) break;
     }
-    if (missCount <= maxMissCount) termsByMissCount[missCount].push(term);
-  }
+    if (missCount <= maxMissCount) termsByMissCount[missCount].push(terms[index]);
+  });
   return termsByMissCount.flat().slice(0, MAX_FUZZY_CANDIDATE_COUNT);
 }
 

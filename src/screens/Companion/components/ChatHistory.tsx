@@ -5,6 +5,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { RequestState } from '../../../components/RequestState';
 import { colors, spacing } from '../../../constants/theme';
+import { useDrawDistance } from '../../../hooks/useDrawDistance';
 import { loadOlderMessages, refreshMessages, useChatStore } from '../../../stores/chatStore';
 import { useRecords } from '../../../stores/syncStore';
 import { buildChatRows, type ChatRow } from '../chatRows';
@@ -35,6 +36,10 @@ function renderRow(row: ChatRow) {
   }
 }
 
+function renderItem({ item }: { item: ChatRow }) {
+  return <View style={styles.row}>{renderRow(item)}</View>;
+}
+
 export function ChatHistory() {
   const { t } = useTranslation();
   const listRef = useRef<FlashListRef<ChatRow>>(null);
@@ -49,6 +54,7 @@ export function ChatHistory() {
     () => buildChatRows({ messages, outgoingMessages, activeMessageId, memories: memories ?? [] }),
     [messages, outgoingMessages, activeMessageId, memories],
   );
+  const drawDistance = useDrawDistance(rows.length > 0);
 
   useEffect(() => {
     if (activeMessageId !== null) listRef.current?.scrollToEnd();
@@ -62,7 +68,8 @@ export function ChatHistory() {
     <FlashList
       ref={listRef}
       data={rows}
-      renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
+      drawDistance={drawDistance}
+      renderItem={renderItem}
       keyExtractor={(row) => row.id}
       getItemType={(row) => row.type}
       maintainVisibleContentPosition={ANCHOR_TO_END}

@@ -16,7 +16,7 @@ export function ReplyMessage({ message }: { message: ChatRowOf<'reply'> }) {
   const { isReading, toggleReading } = useReadAloud(message);
 
   return (
-    <View style={styles.message}>
+    <View style={styles.message} testID="reply">
       <Bubble onLongPress={() => copyMessage(message.text)}>
         <AppText language={message.language}>{message.text}</AppText>
       </Bubble>

@@ -9,6 +9,7 @@ import { listStyles } from '../../../components/ListSeparator';
 import { SearchField } from '../../../components/SearchField';
 import { Toggle } from '../../../components/Toggle';
 import { colors } from '../../../constants/theme';
+import { useDrawDistance } from '../../../hooks/useDrawDistance';
 import type { Glossary, Term } from '../../../services/sync/records';
 import { updateGlossary } from '../../../stores/glossaryStore';
 import { useTermSearch } from '../hooks/useTermSearch';
@@ -23,14 +24,13 @@ interface TermListProps {
 
 /** Otherwise the list stays anchored to a row, and a new first row appears above the viewport. */
 const POSITION_ANCHORING = { disabled: true };
-/** Two rows beyond the viewport: each keystroke renders every mounted row again. */
-const DRAW_DISTANCE = 120;
 
 export function TermList({ glossary, terms, onEdit }: TermListProps) {
   const { t } = useTranslation();
   const listRef = useRef<FlashListRef<Term>>(null);
   const [query, setQuery] = useState('');
   const { matches, isFuzzy, isPending } = useTermSearch(terms, query);
+  const drawDistance = useDrawDistance();
 
   function changeQuery(text: string) {
     setQuery(text);
@@ -56,7 +56,7 @@ export function TermList({ glossary, terms, onEdit }: TermListProps) {
       <FlashList
         ref={listRef}
         data={matches}
-        drawDistance={DRAW_DISTANCE}
+        drawDistance={drawDistance}
         keyExtractor={(term) => term.id}
         renderItem={({ item }) => <TermRow term={item} onEdit={onEdit} />}
         ListEmptyComponent={isPending ? null : <EmptyState icon="search" title={t('glossary.noMatches')} />}

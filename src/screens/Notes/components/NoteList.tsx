@@ -3,6 +3,7 @@ import { memo } from 'react';
 
 import { ListSeparator, listStyles } from '../../../components/ListSeparator';
 import { SectionLabel } from '../../../components/SectionLabel';
+import { useDrawDistance } from '../../../hooks/useDrawDistance';
 import { useSurroundingLanguage } from '../../../hooks/useSurroundingLanguage';
 import { formatRelativeDate } from '../../../i18n/formatting';
 import type { NoteRow } from '../hooks/useNoteRows';
@@ -11,11 +12,13 @@ import { NoteCard } from './NoteCard';
 /** A new note must come into view at the top, not push the start of the list out of it. */
 const SCROLL_ANCHORING = { disabled: true };
 
-/** Memoized, so that a keystroke in the search field renders no row until the results change. */
+/** Memoized, so that the screen renders no row until `rows` changes. */
 export const NoteList = memo(function NoteList({ rows }: { rows: readonly NoteRow[] }) {
+  const drawDistance = useDrawDistance();
   return (
     <FlashList
       data={rows}
+      drawDistance={drawDistance}
       keyExtractor={({ type, conversation }) => `${type}/${conversation.id}`}
       getItemType={({ type }) => type}
       renderItem={renderRow}

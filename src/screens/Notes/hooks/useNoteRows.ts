@@ -1,4 +1,3 @@
-import { isSameDay } from 'date-fns/isSameDay';
 import { useMemo } from 'react';
 
 import { useSearch } from '../../../hooks/useSearch';
@@ -12,19 +11,23 @@ function getSearchText({ title, summary, actionItems }: Conversation): string {
   return [title, summary ?? '', ...actionItems].join('\n');
 }
 
+function buildNoteRows(conversations: readonly Conversation[]): NoteRow[] {
+  const rows: NoteRow[] = [];
+  let dayStart = Infinity;
+  for (const conversation of sortByTime(conversations, ({ createdAt }) => createdAt).reverse()) {
+    const timestamp = Date.parse(conversation.createdAt);
+    if (timestamp < dayStart) {
+      dayStart = new Date(timestamp).setHours(0, 0, 0, 0);
+      rows.push({ type: 'day', conversation });
+    }
+    rows.push({ type: 'note', conversation });
+  }
+  return rows;
+}
+
 /** Returns the notes that match `query`, newest first, under a heading per day. */
 export function useNoteRows(conversations: readonly Conversation[] | undefined, query: string): NoteRow[] {
   const allNotes = useMemo(() => conversations ?? [], [conversations]);
   const matches = useSearch(allNotes, query, getSearchText);
-  return useMemo(
-    () =>
-      sortByTime(matches, ({ createdAt }) => createdAt)
-        .reverse()
-        .flatMap((conversation, index, notes): NoteRow[] => {
-          const row: NoteRow = { type: 'note', conversation };
-          const continuesDay = index > 0 && isSameDay(conversation.createdAt, notes[index - 1].createdAt);
-          return continuesDay ? [row] : [{ type: 'day', conversation }, row];
-        }),
-    [matches],
-  );
+  return useMemo(() => buildNoteRows(matches), [matches]);
 }
