@@ -18,7 +18,7 @@ export function ChatWelcome() {
 
   function startChat(name: (typeof STARTERS)[number]['name']) {
     // Extraction reads only the user's messages, so the occasion and its date must be in one sentence.
-    if (name === 'date') setDraftText(t('companion.welcome.dateDraft'));
+    if (name === 'date') setDraftText(`${t('companion.welcome.dateDraft')} `);
     else void sendMessage(t(`companion.welcome.${name}`));
   }
 
