@@ -9,12 +9,12 @@ function readPermissionPromptLocales() {
   const entries = readdirSync(LOCALE_DIRECTORY).map((fileName) => {
     const language = path.basename(fileName, '.json');
     const { systemPrompts } = JSON.parse(readFileSync(path.join(LOCALE_DIRECTORY, fileName), 'utf8'));
-    const ios = systemPrompts && {
+    const ios = {
       NSMicrophoneUsageDescription: systemPrompts.microphone,
       NSCameraUsageDescription: systemPrompts.camera,
       NSPhotoLibraryUsageDescription: systemPrompts.photos,
     };
-    return [IOS_LOCALE_NAMES[language] ?? language, { ios: ios ?? {} }];
+    return [IOS_LOCALE_NAMES[language] ?? language, { ios }];
   });
   return Object.fromEntries(entries);
 }

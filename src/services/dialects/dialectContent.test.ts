@@ -1,11 +1,10 @@
-import type { LanguageCode } from '../../constants/languages';
+import { LANGUAGE_CODES } from '../../constants/languages';
 import { compareSpeech } from './compareSpeech';
 import { getKanaReading } from './comparisonUnits';
 import { DIALECT_PHRASES } from './dialectContent';
 import { DIALECT_LANGUAGES, DIALECTS } from './dialects';
 import { loadMeanings } from './meanings';
 
-const TRANSLATED_LANGUAGES: readonly LanguageCode[] = ['en'];
 const SCRIPT_PATTERNS = { ko: /^[가-힣 .,?!]+$/, en: /^[A-Za-z '.,?!-]+$/, ja: /^[ぁ-ヶ一-龯ー、。？]+$/ };
 
 const allPhrases = Object.values(DIALECT_PHRASES).flat();
@@ -38,7 +37,7 @@ it('has a reading for every kanji of a Japanese dialect form', () => {
   expect(readings.filter((reading) => /[一-龯]/.test(reading))).toEqual([]);
 });
 
-it.each(TRANSLATED_LANGUAGES)('has exactly the meanings that phrases use in %s', async (language) => {
+it.each(LANGUAGE_CODES)('has exactly the meanings that phrases use in %s', async (language) => {
   const meanings = await loadMeanings(language);
   const translatedIds = Object.keys(meanings).filter((meaningId) => meanings[meaningId].trim() !== '');
 

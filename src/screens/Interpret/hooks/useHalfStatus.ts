@@ -24,7 +24,7 @@ function getCaptureStatus(capture: CaptureState, side: Side) {
   }
 }
 
-/** Returns the most urgent thing that `side` needs to know about the interpreter, or null. */
+/** Returns the highest-priority interpreter status for `side`, or null. */
 export function useHalfStatus(side: Side) {
   const isOnline = useConnectivityStore((state) => state.isOnline);
   const capture = useInterpreterStore((state) => state.capture);
