@@ -1,5 +1,6 @@
 """Assembles and serves the API."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -76,6 +77,13 @@ def create_server(app: FastAPI, settings: Settings) -> uvicorn.Server:
     return uvicorn.Server(config)
 
 
+def freeze_startup_objects() -> None:
+    """A full garbage collection would otherwise scan the imported modules, and stall every request."""
+    gc.collect()
+    gc.freeze()
+
+
 def run_api(app: FastAPI, settings: Settings) -> None:
     configure_logging(settings.log_level)
+    freeze_startup_objects()
     create_server(app, settings).run()

@@ -10,6 +10,7 @@ from fastapi import Depends
 from fastapi.requests import HTTPConnection
 from sqlalchemy.ext.asyncio import async_sessionmaker
 
+from maju.companion.memory_cache import MemoryCache
 from maju.database import Database, create_database_engine
 from maju.engines.container import Engines
 from maju.files.storage import FileStorage
@@ -30,6 +31,7 @@ class AppContext:
     jobs: JobQueue
     notifications: NotificationListener
     terminology_cache: TerminologyCache
+    memory_cache: MemoryCache
     large_body_slots: asyncio.Semaphore
 
 
@@ -48,6 +50,7 @@ async def open_context(settings: Settings, engines: Engines, jobs: JobQueue) -> 
             jobs=jobs,
             notifications=notifications,
             terminology_cache=TerminologyCache(database),
+            memory_cache=MemoryCache(),
             large_body_slots=asyncio.Semaphore(MAX_CONCURRENT_LARGE_BODY_COUNT),
         )
     finally:

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import Column, Update, select, tuple_, update
+from sqlalchemy import Column, Update, exists, select, tuple_, update
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -27,6 +27,13 @@ def list_user_columns() -> list[Column[UUID]]:
         for foreign_key in table.foreign_keys
         if foreign_key.target_fullname == "users.id" and table.name not in UNMERGED_TABLE_NAMES
     ]
+
+
+async def find_columns_with_user(session: AsyncSession, user_id: UUID) -> list[Column[UUID]]:
+    """One query for all columns spares each empty one a savepoint and an update."""
+    columns = list_user_columns()
+    result = await session.execute(select(*(exists().where(column == user_id) for column in columns)))
+    return [column for column, has_rows in zip(columns, result.one(), strict=True) if has_rows]
 
 
 async def try_update(session: AsyncSession, statement: Update) -> bool:
@@ -70,7 +77,7 @@ async def merge_guest(context: AppContext, account_id: UUID, guest_refresh_token
         # These two keep room roles and sync versions consistent, which a plain reassignment cannot.
         await transfer_rooms(session, source_user_id=guest.id, target_user_id=account.id)
         await merge_records(session, source_user_id=guest.id, target_user_id=account.id)
-        for column in list_user_columns():
+        for column in await find_columns_with_user(session, guest.id):
             await reassign_rows(session, column, guest.id, account.id)
         if guest.plan == "plus":
             account.plan, guest.plan = "plus", "free"

@@ -5,7 +5,6 @@ from contextlib import aclosing
 
 from maju.accounts.models import User
 from maju.companion.instructions import load_instructions
-from maju.companion.memory_selection import load_memory_summaries
 from maju.companion.messages import describe_message, find_reply, load_recent_exchanges, save_reply
 from maju.companion.models import CompanionMessage
 from maju.companion.prompt import Prompt, PromptInput, build_prompt
@@ -54,7 +53,7 @@ async def _load_prompt(
     context: AppContext, user: User, message: CompanionMessage, body: CompanionMessageCreate
 ) -> Prompt:
     async with context.database() as session:
-        memories = await load_memory_summaries(session, user.id)
+        memories = await context.memory_cache.load_summaries(session, user.id)
         exchanges = await load_recent_exchanges(session, user.id)
     recent_messages = [message, *(earlier for earlier, _ in exchanges[:PHOTO_FOLLOW_UP_COUNT])]
     photo_message = next((recent for recent in recent_messages if recent.image_file_id), None)

@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import exists, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from maju.companion.memory_selection import MemorySummary, load_memory_summaries, rank_memories
+from maju.companion.memory_selection import MemorySummary, rank_memories
 from maju.companion.memory_updates import StatedMemory, apply_stated_memories, validate_proposal
 from maju.companion.models import CompanionMessage
 from maju.companion.schemas import ExtractionResponse
@@ -31,7 +31,7 @@ async def extract_next_batch(context: AppContext, user_id: UUID) -> ExtractionRe
         messages = await _load_batch(session, user_id, context.engines.companion.prompt_token_budget // 4)
         if not messages:
             return ExtractionResponse(memories=[], has_more=False)
-        summaries = await load_memory_summaries(session, user_id)
+        summaries = await context.memory_cache.load_summaries(session, user_id)
 
     stated_memories = await _request_memories(context, messages, summaries)
 
@@ -47,7 +47,8 @@ async def extract_next_batch(context: AppContext, user_id: UUID) -> ExtractionRe
             )
         )
         claimed_memories = [stated for stated in stated_memories if stated.message_id in claimed_ids]
-        memories = await apply_stated_memories(session, user_id, claimed_memories)
+        summaries = await context.memory_cache.load_summaries(session, user_id) if claimed_memories else ()
+        memories = await apply_stated_memories(session, user_id, claimed_memories, summaries)
         has_more = await session.scalar(
             select(exists().where(CompanionMessage.user_id == user_id, CompanionMessage.needs_extraction))
         )

@@ -7,12 +7,9 @@ from itertools import zip_longest
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import select
-from sqlalchemy.ext.asyncio import AsyncSession
-
 from maju.companion.relevance import score_texts
 from maju.memories.dates import MemoryDate
-from maju.memories.models import Memory, Occasion
+from maju.memories.models import Occasion
 
 UPCOMING_DAY_COUNT = 30
 
@@ -23,21 +20,6 @@ class MemorySummary(NamedTuple):
     date: MemoryDate | None
     recurring: bool
     occasion: Occasion
-
-
-async def load_memory_summaries(session: AsyncSession, user_id: UUID) -> list[MemorySummary]:
-    """Return the user's memories, the most recently changed first."""
-    rows = await session.execute(
-        select(Memory.id, Memory.text, Memory.date_json, Memory.recurring, Memory.occasion)
-        .where(Memory.user_id == user_id)
-        .order_by(Memory.sync_version.desc())
-    )
-    return [
-        MemorySummary(
-            memory_id, text, MemoryDate.model_validate(date_json) if date_json else None, recurring, occasion
-        )
-        for memory_id, text, date_json, recurring, occasion in rows
-    ]
 
 
 def find_next_occurrences(

@@ -8,7 +8,7 @@ from uuid import UUID
 from pydantic import ValidationError
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from maju.companion.memory_selection import MemorySummary, load_memory_summaries
+from maju.companion.memory_selection import MemorySummary
 from maju.companion.models import MemoryMention
 from maju.companion.relevance import measure_coverage, strip_formatting, strip_formatting_of_texts
 from maju.engines.companion import MemoryProposal, StatedDate, UserStatement
@@ -58,11 +58,14 @@ def validate_proposal(
 
 
 async def apply_stated_memories(
-    session: AsyncSession, user_id: UUID, stated_memories: Sequence[StatedMemory]
+    session: AsyncSession,
+    user_id: UUID,
+    stated_memories: Sequence[StatedMemory],
+    stored_summaries: Sequence[MemorySummary],
 ) -> list[Memory]:
-    """Return the created and corrected memories. The caller holds the user's record lock."""
+    """Return the created and corrected memories. The caller read stored_summaries under the record lock."""
     changed_memories: dict[UUID, Memory] = {}
-    summaries = await load_memory_summaries(session, user_id) if stated_memories else []
+    summaries = list(stored_summaries)
     for stated in stated_memories:
         memory_id = stated.known_memory_id or _find_same_subject(stated, summaries)
         memory = await session.get(Memory, memory_id) if memory_id else Memory(user_id=user_id, source="auto")
