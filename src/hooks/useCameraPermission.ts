@@ -9,7 +9,11 @@ export function useCameraPermission() {
   const [permission, setPermission] = useState<CameraPermission>('undetermined');
 
   const requestPermission = useCallback(async (): Promise<boolean> => {
-    const { granted } = await Camera.requestCameraPermissionsAsync();
+    // On Android a request pauses the activity even if the permission is granted.
+    const currentPermission = await Camera.getCameraPermissionsAsync();
+    const { granted } = currentPermission.granted
+      ? currentPermission
+      : await Camera.requestCameraPermissionsAsync();
     setPermission(granted ? 'granted' : 'denied');
     return granted;
   }, []);

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 import { playbackQueue } from '../services/audio';
 import { CallSession, type CallSessionOptions, INITIAL_CALL_STATE } from '../services/calls/CallSession';
-import { useRoomMicrophoneStore } from './rooms/roomMicrophoneStore';
+import { subscribeToMicrophoneRelease, useRoomMicrophoneStore } from './rooms/roomMicrophoneStore';
 
 export const useCallStore = create(() => INITIAL_CALL_STATE);
 
@@ -18,8 +18,11 @@ export function joinCall(options: Omit<CallSessionOptions, 'onChange'>): ActiveC
   const subscriptions = [
     playbackQueue.subscribe(() => session.setVoicesLowered(playbackQueue.getActive() !== null)),
     useRoomMicrophoneStore.subscribe(({ mode }, previous) => {
-      if (mode === previous.mode) return;
-      void (mode === null ? session.reclaimMicrophone() : session.yieldMicrophone());
+      if (mode !== null && previous.mode === null) void session.yieldMicrophone();
+    }),
+    // A recorder that is still opening would change the audio session after its restoration.
+    subscribeToMicrophoneRelease(() => {
+      if (useRoomMicrophoneStore.getState().mode === null) void session.reclaimMicrophone();
     }),
   ];
   return {

@@ -8,6 +8,8 @@ import { webRtc } from './webRtc';
 /** The server sends the member list every 5 s, so this much silence means a dead socket. */
 export const HEARTBEAT_TIMEOUT_MS = 15_000;
 export const MEDIA_TIMEOUT_MS = 20_000;
+/** Below this close code, React Native fills `reason` with the system's error message. */
+const MIN_SERVER_ERROR_CLOSE_CODE = 4000;
 
 export interface CallConnectionOptions {
   socket: WebSocket;
@@ -34,7 +36,8 @@ export class CallConnection {
   private readonly runSerially = createSerialQueue();
 
   constructor(private readonly options: CallConnectionOptions) {
-    options.socket.onclose = ({ reason }) => this.fail(reason || 'network');
+    options.socket.onclose = ({ code, reason }) =>
+      this.fail(code >= MIN_SERVER_ERROR_CLOSE_CODE ? reason : 'network');
     options.socket.onmessage = ({ data }: MessageEvent<string>) => {
       if (this.isClosed) return;
       clearTimeout(this.heartbeatTimer);

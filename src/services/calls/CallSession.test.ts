@@ -26,7 +26,13 @@ function getPublishedTracks() {
 beforeEach(async () => {
   jest.useFakeTimers();
   capturedTracks.length = 0;
-  systemCall = { setMuted: jest.fn(), setSpeakerOn: jest.fn(), reportConnected: jest.fn(), end: jest.fn() };
+  systemCall = {
+    setMuted: jest.fn(),
+    setSpeakerOn: jest.fn(),
+    restoreAudioSession: jest.fn(),
+    reportConnected: jest.fn(),
+    end: jest.fn(),
+  };
   jest.mocked(startSystemCall).mockResolvedValue(systemCall);
   jest
     .mocked(openSocket)
@@ -62,6 +68,13 @@ test('a muted microphone stays muted after push to talk', async () => {
   expect(getPublishedTracks()).toEqual([expect.objectContaining({ enabled: false })]);
 });
 
+test('the end of push to talk restores the audio session without selecting an output', async () => {
+  await session.yieldMicrophone();
+  await session.reclaimMicrophone();
+  expect(systemCall.restoreAudioSession).toHaveBeenCalledTimes(1);
+  expect(systemCall.setSpeakerOn).not.toHaveBeenCalled();
+});
+
 test('a spoken translation lowers the original voices', async () => {
   const track = createTrack('audio');
   peerConnections.at(-1).transceivers.push({ mid: '0', receiver: { track } });
@@ -94,22 +107,29 @@ test('a silent socket is replaced', async () => {
 
 test('the server learns the mute state again after a reconnection', async () => {
   session.setMuted(true);
-  socket.onclose({ reason: '' });
+  socket.onclose({ code: 1006, reason: '' });
   await jest.advanceTimersByTimeAsync(RECONNECT_DELAYS_MS[0]);
   await completeHandshake();
   expect(socket.sentMessages).toContainEqual({ type: 'devices', isMuted: true, isCameraOn: false });
 });
 
+test("a socket failure with the system's error message as its reason reconnects", async () => {
+  socket.onclose({ code: 1006, reason: 'Software caused connection abort' });
+  await jest.advanceTimersByTimeAsync(RECONNECT_DELAYS_MS[0]);
+  await completeHandshake();
+  expect(state.status).toBe('connected');
+});
+
 test('the call fails after its last reconnection attempt', async () => {
   for (const delayMs of [...RECONNECT_DELAYS_MS, 0]) {
-    socket.onclose({ reason: '' });
+    socket.onclose({ code: 1006, reason: '' });
     await jest.advanceTimersByTimeAsync(delayMs);
   }
   expect(state).toMatchObject({ status: 'failed', errorCode: 'network' });
 });
 
 test('a kick fails the call at once and releases the devices', async () => {
-  socket.onclose({ reason: 'room_kicked' });
+  socket.onclose({ code: 4403, reason: 'room_kicked' });
   await jest.advanceTimersByTimeAsync(60_000);
   expect(openSocket).toHaveBeenCalledTimes(1);
   expect(capturedTracks[0].release).toHaveBeenCalled();

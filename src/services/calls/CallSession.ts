@@ -124,9 +124,8 @@ export class CallSession {
 
   async reclaimMicrophone(): Promise<void> {
     if (webRtc.canShareMicrophone) return;
+    if (!this.hasEnded) this.systemCall?.restoreAudioSession?.();
     await this.captureMicrophone();
-    // On iOS the other recorder changed the audio session's mode and output.
-    if (!this.hasEnded) this.setSpeakerOn(this.state.isSpeakerOn ?? false);
   }
 
   private async captureMicrophone(): Promise<void> {

@@ -1,4 +1,5 @@
 import { PermissionsAndroid, Platform } from 'react-native';
+import { AudioManager } from 'react-native-audio-api';
 import CallKeep from 'react-native-callkeep';
 import InCallManager from 'react-native-incall-manager';
 import { RTCAudioSession } from 'react-native-webrtc';
@@ -6,6 +7,7 @@ import { RTCAudioSession } from 'react-native-webrtc';
 import { startSystemCall } from './systemCall';
 
 jest.mock('react-native-callkeep', () => ({
+  AudioSessionMode: { voiceChat: 'AVAudioSessionModeVoiceChat' },
   setup: jest.fn(),
   addEventListener: jest.fn(() => ({ remove: jest.fn() })),
   startCall: jest.fn(),
@@ -33,6 +35,7 @@ function emitCallKeepEvent(eventName) {
 
 beforeEach(() => {
   jest.clearAllMocks();
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(34);
   jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue('granted');
 });
 
@@ -71,5 +74,30 @@ test('audio session activation reaches WebRTC', async () => {
 test('the speaker switch goes through Telecom on Android and InCallManager on iOS', async () => {
   (await startSystemCall(options)).setSpeakerOn(true);
   expect(CallKeep.toggleAudioRouteSpeaker).toHaveBeenCalledTimes(isAndroid ? 1 : 0);
+  expect(InCallManager.setForceSpeakerphoneOn).toHaveBeenCalledTimes(isAndroid ? 0 : 1);
+});
+
+test('only Android, below API level 30, runs a voice call without CallKeep', async () => {
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(29);
+  await startSystemCall(options);
+  expect(CallKeep.setup).toHaveBeenCalledTimes(isAndroid ? 0 : 1);
+});
+
+test('only iOS restores the voice chat mode, without the loudspeaker as its default', async () => {
+  const setSessionOptions = jest.spyOn(AudioManager, 'setAudioSessionOptions');
+  (await startSystemCall(options)).restoreAudioSession?.();
+  const expectedOptions = {
+    iosCategory: 'playAndRecord',
+    iosMode: 'voiceChat',
+    iosOptions: ['allowBluetoothHFP', 'allowBluetoothA2DP'],
+  };
+  expect(setSessionOptions.mock.calls).toEqual(isAndroid ? [] : [[expectedOptions]]);
+});
+
+test('only iOS selects the speaker again when it restores the audio session', async () => {
+  const systemCall = await startSystemCall(options);
+  systemCall.setSpeakerOn?.(true);
+  jest.mocked(InCallManager.setForceSpeakerphoneOn).mockClear();
+  systemCall.restoreAudioSession?.();
   expect(InCallManager.setForceSpeakerphoneOn).toHaveBeenCalledTimes(isAndroid ? 0 : 1);
 });

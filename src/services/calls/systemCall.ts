@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { PermissionsAndroid, Platform } from 'react-native';
-import CallKeep from 'react-native-callkeep';
+import { AudioManager } from 'react-native-audio-api';
+import CallKeep, { AudioSessionMode } from 'react-native-callkeep';
 import InCallManager from 'react-native-incall-manager';
 import { RTCAudioSession } from 'react-native-webrtc';
 
@@ -11,12 +12,13 @@ const APP_NAME = 'Maju';
 const ANDROID_11_API_LEVEL = 30;
 const ANDROID_12_API_LEVEL = 31;
 
-/** CallKeep's connection service crashes without the phone permission, even when self-managed. */
-async function requestPhonePermission(): Promise<boolean> {
+async function requestCallKeepAccess(): Promise<boolean> {
   if (Platform.OS !== 'android') return true;
-  const { READ_PHONE_NUMBERS, READ_PHONE_STATE } = PermissionsAndroid.PERMISSIONS;
-  const permission = Platform.Version >= ANDROID_11_API_LEVEL ? READ_PHONE_NUMBERS : READ_PHONE_STATE;
-  return (await PermissionsAndroid.request(permission)) === PermissionsAndroid.RESULTS.GRANTED;
+  // Earlier versions use READ_PHONE_STATE, with which `CallKeep.startCall` blocks in `Looper.loop()`.
+  if (Platform.Version < ANDROID_11_API_LEVEL) return false;
+  // CallKeep's connection service crashes without this permission, even when self-managed.
+  const result = await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.READ_PHONE_NUMBERS);
+  return result === PermissionsAndroid.RESULTS.GRANTED;
 }
 
 /** InCallManager ignores Bluetooth headsets without this permission. */
@@ -28,8 +30,23 @@ async function requestBluetoothPermission(): Promise<void> {
 
 function startCallAudio({ kind }: SystemCallOptions): Required<SystemCall> {
   InCallManager.start({ media: kind === 'video' ? 'video' : 'audio' });
+  // Undefined until the user selects an output; until then the system prefers a headset.
+  let isSpeakerSelected: boolean | undefined;
   return {
-    setSpeakerOn: (isOn) => InCallManager.setForceSpeakerphoneOn(isOn),
+    setSpeakerOn(isOn) {
+      isSpeakerSelected = isOn;
+      InCallManager.setForceSpeakerphoneOn(isOn);
+    },
+    restoreAudioSession() {
+      if (Platform.OS !== 'ios') return;
+      // The app's recorder left the `default` mode and `defaultToSpeaker`, which InCallManager keeps.
+      AudioManager.setAudioSessionOptions({
+        iosCategory: 'playAndRecord',
+        iosMode: kind === 'video' && isSpeakerSelected !== false ? 'videoChat' : 'voiceChat',
+        iosOptions: ['allowBluetoothHFP', 'allowBluetoothA2DP'],
+      });
+      if (isSpeakerSelected) InCallManager.setForceSpeakerphoneOn(true);
+    },
     setMuted: () => undefined,
     reportConnected: () => undefined,
     end: () => InCallManager.stop(),
@@ -38,7 +55,13 @@ function startCallAudio({ kind }: SystemCallOptions): Required<SystemCall> {
 
 async function setUpCallKeep(title: string): Promise<void> {
   await CallKeep.setup({
-    ios: { appName: APP_NAME, supportsVideo: false, includesCallsInRecents: false },
+    ios: {
+      appName: APP_NAME,
+      supportsVideo: false,
+      includesCallsInRecents: false,
+      // CallKeep otherwise sets the `default` mode when CallKit activates the session.
+      audioSession: { mode: AudioSessionMode.voiceChat },
+    },
     android: {
       selfManaged: true,
       // The type requires an alert, which a self-managed account never shows.
@@ -51,6 +74,8 @@ async function setUpCallKeep(title: string): Promise<void> {
         channelId: 'calls',
         channelName: i18n.t('calls.voiceCall'),
         notificationTitle: title,
+        // A mipmap resource. Android does not post a notification that has no icon.
+        notificationIcon: 'ic_launcher',
       },
     },
   });
@@ -77,6 +102,7 @@ async function startNativeCall(options: SystemCallOptions): Promise<SystemCall> 
       if (Platform.OS === 'android') CallKeep.toggleAudioRouteSpeaker(callId, isOn);
       else audio.setSpeakerOn(isOn);
     },
+    restoreAudioSession: audio.restoreAudioSession,
     setMuted: (isMuted) => CallKeep.setMutedCall(callId, isMuted),
     reportConnected() {
       if (Platform.OS === 'android') CallKeep.setCurrentCallActive(callId);
@@ -93,6 +119,6 @@ async function startNativeCall(options: SystemCallOptions): Promise<SystemCall> 
 
 export const startSystemCall: StartSystemCall = async (options) => {
   await requestBluetoothPermission();
-  const hasNativeCallScreen = options.kind === 'voice' && (await requestPhonePermission());
+  const hasNativeCallScreen = options.kind === 'voice' && (await requestCallKeepAccess());
   return hasNativeCallScreen ? startNativeCall(options) : startCallAudio(options);
 };

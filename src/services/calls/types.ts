@@ -32,6 +32,8 @@ export interface SystemCallOptions {
 export interface SystemCall {
   /** Undefined where the output cannot be chosen. */
   setSpeakerOn?: (isOn: boolean) => void;
+  /** Reapplies the call's audio mode and output after another recorder. Undefined in browsers. */
+  restoreAudioSession?: () => void;
   setMuted(isMuted: boolean): void;
   reportConnected(): void;
   end(): void;

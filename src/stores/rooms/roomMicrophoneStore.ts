@@ -47,6 +47,10 @@ export const useRoomMicrophoneStore = create(() => initialState);
 const levels = createEmitter<number>();
 export const subscribeToMicrophoneLevel = levels.subscribe;
 
+/** Emits once a capture has closed its device or failed to open it, which is after `mode` becomes null. */
+const releases = createEmitter();
+export const subscribeToMicrophoneRelease = releases.subscribe;
+
 /** Resolves to null if the capture failed to start. */
 let activeCapture: Promise<StopCapture | null> | null = null;
 let lecturePipeline: CaptionPipeline | null = null;
@@ -148,6 +152,7 @@ export async function startMicrophone(mode: MicrophoneMode): Promise<void> {
     .then(() => CAPTURE_STARTERS[mode](session, { onLevel: levels.emit, onInterruption: handleInterruption }))
     .catch((error) => {
       useRoomMicrophoneStore.setState({ mode: null, errorCode: getCaptureErrorCode(error) });
+      releases.emit();
       return null;
     });
   activeCapture = capture;
@@ -163,7 +168,10 @@ export async function stopMicrophone(): Promise<void> {
   activeCapture = null;
   useRoomMicrophoneStore.setState({ mode: null, isStarting: false });
   const stopCapture = await capture;
-  await stopCapture?.();
+  if (stopCapture) {
+    await stopCapture();
+    releases.emit();
+  }
 }
 
 export function dismissMicrophoneError(): void {

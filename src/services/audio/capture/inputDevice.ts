@@ -53,7 +53,9 @@ async function openRecorder(options: InputOptions): Promise<Input> {
   };
 }
 
+/** On Android a request pauses the activity even if the permission is granted, so it is read first. */
 async function requestPermission(): Promise<boolean> {
+  if ((await getRecordingPermissionsAsync()).granted) return true;
   return (await requestRecordingPermissionsAsync()).granted;
 }
 
