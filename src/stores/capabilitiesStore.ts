@@ -63,6 +63,11 @@ export function isRecognitionWeak(state: CapabilitiesState, language: LanguageCo
   return state.capabilities?.languages[language]?.isRecognitionWeak ?? false;
 }
 
+/** Assumes that the server has `feature` until the capabilities are known. */
+export function useHasFeature(feature: keyof Capabilities['features']): boolean {
+  return useCapabilitiesStore((state) => state.capabilities?.features[feature] ?? true);
+}
+
 registerUserStore({
   async load() {
     useCapabilitiesStore.setState({ capabilities: await storedCapabilities.read(DEVICE_OWNER) });

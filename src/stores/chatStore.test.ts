@@ -6,6 +6,7 @@ import { buildMemory } from '../../test/syncRecords';
 import { ApiError } from '../api/ApiError';
 import { streamReply } from '../services/companion/streamReply';
 import {
+  appendDraftText,
   loadOlderMessages,
   refreshMessages,
   retryMessage,
@@ -95,6 +96,15 @@ test('a failed message is retried after a restart with the same id and photo', a
 
   const [[firstAttempt], [secondAttempt]] = jest.mocked(streamReply).mock.calls;
   expect(secondAttempt).toMatchObject({ id: firstAttempt.id, text: 'Look', image: 'photo' });
+});
+
+test('a suggested greeting is added once, after the typed text', () => {
+  setDraftText('Typed');
+
+  appendDraftText('Greeting');
+  appendDraftText('Greeting');
+
+  expect(useChatStore.getState().draftText).toBe('Typed\nGreeting');
 });
 
 test('a refused message returns to the composer', async () => {

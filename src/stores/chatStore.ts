@@ -126,6 +126,12 @@ export function setDraftText(draftText: string): void {
   useChatStore.setState({ draftText });
 }
 
+/** Adds `text` to the composer on its own line, and keeps what the user has typed. */
+export function appendDraftText(text: string): void {
+  const { draftText } = useChatStore.getState();
+  if (!draftText.includes(text)) setDraftText(`${draftText}\n${text}`.trimStart());
+}
+
 export function setDraftImage(draftImage: string | null): void {
   useChatStore.setState({ draftImage });
 }
@@ -218,4 +224,15 @@ registerUserStore({
     updateChat(userId, hasLoaded ? { ...storedChat, messages } : storedChat);
   },
   reset: () => useChatStore.setState(INITIAL_STATE, true),
+  async transfer({ sourceUserId, targetUserId, reason }) {
+    const { outgoingMessages } = await readStoredChat(sourceUserId);
+    // A merge moves the server's messages too. After a copy, an id can still belong to the source user.
+    const messages = outgoingMessages.map((message) =>
+      reason === 'merge' ? message : { ...message, id: randomUUID() },
+    );
+    messages.forEach((message) => storeOutgoingMessage(targetUserId, message));
+    updateChat(targetUserId, {
+      outgoingMessages: [...useChatStore.getState().outgoingMessages, ...messages],
+    });
+  },
 });

@@ -7,8 +7,8 @@ import { type Clip, playbackQueue, type PlaybackRequest, type PlaybackResult } f
 import { getSpeechOutput, useCapabilitiesStore } from './capabilitiesStore';
 import { createPersistedStore } from './createPersistedStore';
 
-export const MIN_SPEECH_SPEED = 0.5;
-export const MAX_SPEECH_SPEED = 2;
+const MIN_SPEECH_SPEED = 0.5;
+const MAX_SPEECH_SPEED = 2;
 
 const speechPreferencesSchema = z.object({
   /** A voice id from the capabilities; null selects each language's default. */

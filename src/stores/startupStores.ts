@@ -4,6 +4,7 @@
  */
 import './billingStore';
 import './capabilitiesStore';
+import './chatStore';
 import './dialectStore';
 import './interpreterDraftStore';
 import './interpreterPreferencesStore';
@@ -11,5 +12,6 @@ import './profileStore';
 import './remindersStore';
 import './simultaneousStore';
 import './rooms/roomPreferencesStore';
+import './songsStore';
 import './speechStore';
 import './syncStore';

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
 
+import type { TermPair } from '../api/generated';
 import { createChanges, type Change } from '../services/sync/changes';
 import {
   getPartition,
@@ -10,7 +11,6 @@ import {
   type CollectionName,
   type RecordFields,
   type RecordOf,
-  type Term,
 } from '../services/sync/records';
 import { SyncEngine, type SyncSnapshot } from '../services/sync/SyncEngine';
 import { SyncScheduler } from '../services/sync/SyncScheduler';
@@ -126,7 +126,7 @@ export async function resolveRefusals(resolution: 'retry' | 'discard'): Promise<
 }
 
 /** Returns the newest terms of active glossaries whose creation or edit the server may not have. */
-export function getUnsyncedTerms(): Term[] {
+export function getUnsyncedTerms(): TermPair[] {
   const state = useSyncStore.getState();
   const activeGlossaries = selectRecords(state, 'glossaries')?.filter(({ active }) => active) ?? [];
   return activeGlossaries
@@ -137,7 +137,13 @@ export function getUnsyncedTerms(): Term[] {
         ? []
         : (selectRecords(state, 'terms', glossary.id)?.filter(({ id }) => ids.has(id)) ?? []);
     })
-    .slice(-MAX_UNSYNCED_TERM_COUNT);
+    .slice(-MAX_UNSYNCED_TERM_COUNT)
+    .map(({ sourceLang, sourceText, targetLang, targetText }) => ({
+      sourceLang,
+      sourceText,
+      targetLang,
+      targetText,
+    }));
 }
 
 function getPollIntervalMs(): number {

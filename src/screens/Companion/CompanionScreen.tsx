@@ -8,7 +8,7 @@ import { Orb } from '../../components/Orb';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import type { TabScreenProps } from '../../navigation/types';
-import { setDraftText } from '../../stores/chatStore';
+import { appendDraftText } from '../../stores/chatStore';
 import { useConnectivityStore } from '../../stores/connectivityStore';
 import { useRecords } from '../../stores/syncStore';
 import { DateBanner } from '../Memories/components/DateBanner';
@@ -27,7 +27,7 @@ export function CompanionScreen({ navigation, route }: TabScreenProps<'Companion
 
   useEffect(() => {
     if (requestedDraft === undefined) return;
-    setDraftText(requestedDraft);
+    appendDraftText(requestedDraft);
     navigation.setParams({ draft: undefined });
   }, [requestedDraft, navigation]);
 
@@ -60,7 +60,7 @@ export function CompanionScreen({ navigation, route }: TabScreenProps<'Companion
     <Screen header={header} edges={['top']} hasGutter={false} style={styles.content}>
       <View style={styles.banners}>
         {!isOnline && <Banner tone="warning" icon="cloud-offline" message={t('common.noConnection')} />}
-        <DateBanner onWrite={setDraftText} />
+        <DateBanner onWrite={appendDraftText} />
       </View>
       <ChatHistory />
       <View style={styles.controls}>

@@ -13,6 +13,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { colors, gradients, withOpacity } from '../../constants/theme';
 import type { RootScreenProps } from '../../navigation/types';
 import { getServices } from '../../services/services';
+import { useHasFeature } from '../../stores/capabilitiesStore';
 import { useProfileStore } from '../../stores/profileStore';
 import { PurchasePanel } from './components/PurchasePanel';
 import { styles } from './styles/PlusScreen.styles';
@@ -26,6 +27,10 @@ const BENEFITS = [
 function PlanFooter({ hasPlus, onPurchased }: { hasPlus: boolean; onPurchased: () => void }) {
   const { t } = useTranslation();
   const { store } = getServices();
+  const hasBilling = useHasFeature('billing');
+  if (!hasBilling && !hasPlus) {
+    return <Banner message={t('errors.billing_unavailable')} />;
+  }
   if (!store) {
     return (
       <Banner icon="phone-portrait-outline" message={t(hasPlus ? 'plus.manageOnPhone' : 'plus.buyOnPhone')} />
@@ -46,6 +51,8 @@ function PlanFooter({ hasPlus, onPurchased }: { hasPlus: boolean; onPurchased: (
 export function PlusScreen({ navigation }: RootScreenProps<'Plus'>) {
   const { t } = useTranslation();
   const hasPlus = useProfileStore((state) => state.profile?.plan === 'plus');
+  const hasCalls = useHasFeature('calls');
+  const benefits = BENEFITS.filter(({ name }) => hasCalls || name !== 'video');
 
   return (
     <Screen isScrollable header={<ScreenHeader title={t('plus.title')} onBack={navigation.goBack} />}>
@@ -63,7 +70,7 @@ export function PlusScreen({ navigation }: RootScreenProps<'Plus'>) {
         borderColor={withOpacity(colors.amber, 0.45)}
         style={styles.benefits}
       >
-        {BENEFITS.map(({ name, icon }) => (
+        {benefits.map(({ name, icon }) => (
           <ListRow
             key={name}
             variant="plain"

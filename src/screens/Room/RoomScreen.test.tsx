@@ -8,6 +8,7 @@ import { FakeRoomSocket } from '../../../test/rooms/FakeRoomSocket';
 import type { RoomResponse, RoomUtterance } from '../../api/generated';
 import { openSocket } from '../../api/openSocket';
 import type { RootStackParamList } from '../../navigation/types';
+import { useCapabilitiesStore } from '../../stores/capabilitiesStore';
 import { loadUserStores, resetUserStores } from '../../stores/userStores';
 import { RoomScreen } from './RoomScreen';
 
@@ -62,6 +63,16 @@ describe('RoomScreen', () => {
     await renderRoom('host');
     fireEvent.press(screen.getByRole('button', { name: 'Files' }));
     expect(await screen.findByRole('button', { name: 'Upgrade to Plus' })).toBeTruthy();
+  });
+
+  it('offers no call when the server has none', async () => {
+    await renderRoom('host');
+    expect(screen.getByRole('button', { name: 'Video meeting' })).toBeTruthy();
+
+    const features = { songs: true, calls: false, email: true, billing: true };
+    act(() => useCapabilitiesStore.setState({ capabilities: { languages: {}, features } }));
+
+    expect(screen.queryByRole('button', { name: /Voice call|Video meeting/ })).toBeNull();
   });
 
   it('sells a member nothing', async () => {

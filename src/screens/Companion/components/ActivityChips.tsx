@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipRow } from '../../../components/Chip';
 import { colors } from '../../../constants/theme';
-import { useCapabilitiesStore } from '../../../stores/capabilitiesStore';
+import { useHasFeature } from '../../../stores/capabilitiesStore';
 import { useSongsStore } from '../../../stores/songsStore';
 
 export function ActivityChips() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const hasSongMaker = useCapabilitiesStore((state) => state.capabilities?.features.songs ?? true);
+  const hasSongMaker = useHasFeature('songs');
   const hasPendingSong = useSongsStore(({ songs }) => songs?.some(({ state }) => state === 'pending'));
 
   return (

@@ -11,6 +11,7 @@ import { Sheet } from '../../../components/Sheet';
 import { spacing } from '../../../constants/theme';
 import { useMicrophonePermission } from '../../../hooks/useMicrophonePermission';
 import type { CallKind } from '../../../services/calls/types';
+import { useHasFeature } from '../../../stores/capabilitiesStore';
 import { stopMicrophone } from '../../../stores/rooms/roomMicrophoneStore';
 import { useVideoUpgrade } from '../hooks/useVideoUpgrade';
 import { UpgradePrompt } from './UpgradePrompt';
@@ -20,6 +21,8 @@ export function CallButtons({ room }: { room: RoomResponse }) {
   const { t } = useTranslation();
   const { enterCall, denialSheet } = useCallEntry(room);
   const { requestVideo, upgradePromptProps } = useVideoUpgrade(room, () => enterCall('video'));
+  const hasCalls = useHasFeature('calls');
+  if (!hasCalls) return null;
   return (
     <>
       <IconButton icon="call" accessibilityLabel={t('calls.voiceCall')} onPress={() => enterCall('voice')} />

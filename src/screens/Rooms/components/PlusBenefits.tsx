@@ -5,6 +5,7 @@ import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { IconTile } from '../../../components/IconTile';
 import { colors, gradients, spacing, withOpacity } from '../../../constants/theme';
+import { useHasFeature } from '../../../stores/capabilitiesStore';
 
 const FEATURE_ICONS = { capacity: 'people', video: 'videocam', files: 'attach' } as const;
 
@@ -15,10 +16,12 @@ const FEATURES = Object.keys(FEATURE_ICONS) as PlusFeature[];
 /** Lists what Plus adds to a room, `feature` first, and says whose plan counts. */
 export function PlusBenefits({ feature, isHost }: { feature: PlusFeature; isHost: boolean }) {
   const { t } = useTranslation();
+  const hasCalls = useHasFeature('calls');
+  const benefits = [...new Set([feature, ...FEATURES])].filter((benefit) => hasCalls || benefit !== 'video');
   return (
     <Card gradient={gradients.premium} borderColor={withOpacity(colors.amber, 0.3)} style={styles.card}>
       <AppText>{t(isHost ? 'rooms.upgrade.hostMessage' : 'rooms.upgrade.memberMessage')}</AppText>
-      {[...new Set([feature, ...FEATURES])].map((benefit) => (
+      {benefits.map((benefit) => (
         <View key={benefit} style={styles.benefit}>
           <IconTile icon={FEATURE_ICONS[benefit]} color={colors.amber} size={36} />
           <AppText

@@ -7,7 +7,7 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { IconTile } from '../../../components/IconTile';
 import { colors, gradients } from '../../../constants/theme';
-import { useCapabilitiesStore } from '../../../stores/capabilitiesStore';
+import { useHasFeature } from '../../../stores/capabilitiesStore';
 import { useProfileStore } from '../../../stores/profileStore';
 import { styles } from '../styles/SettingsScreen.styles';
 
@@ -15,7 +15,7 @@ export function AccountCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const profile = useProfileStore((state) => state.profile);
-  const isEmailAvailable = useCapabilitiesStore((state) => state.capabilities?.features.email ?? true);
+  const isEmailAvailable = useHasFeature('email');
   const email = profile?.email;
   const guestMessage = t(isEmailAvailable ? 'account.guestMessage' : 'errors.email_unavailable');
 
