@@ -18,6 +18,10 @@ function compareStrings(first: string, second: string): number {
   return first < second ? -1 : Number(first > second);
 }
 
+function compareSourceTexts(first: TermDraft, second: TermDraft): number {
+  return compareStrings(first.sourceText, second.sourceText);
+}
+
 /** Groups by `createdAt` first: an import's terms share it, and comparing equal strings is the slow case. */
 function sortTerms(terms: readonly Term[]): Term[] {
   const groups = new Map<string, Term[]>();
@@ -28,9 +32,7 @@ function sortTerms(terms: readonly Term[]): Term[] {
   }
   return [...groups]
     .sort(([firstTime], [secondTime]) => compareStrings(secondTime, firstTime))
-    .flatMap(([, group]) =>
-      group.sort((first, second) => compareStrings(first.sourceText, second.sourceText)),
-    );
+    .flatMap(([, group]) => group.sort(compareSourceTexts));
 }
 
 /** Returns the glossaries, oldest first, or undefined while they load. */
@@ -117,7 +119,8 @@ export function deleteGlossary(glossary: Glossary): Promise<boolean> {
 }
 
 export function addTerms(glossaryId: string, drafts: readonly TermDraft[]): Promise<boolean> {
-  return attemptWrite(() => insertTerms(glossaryId, drafts));
+  // Terms that are stored in display order take `sortTerms` one pass whenever the glossary opens.
+  return attemptWrite(() => insertTerms(glossaryId, [...drafts].sort(compareSourceTexts)));
 }
 
 export function updateTerm(term: Term, draft: TermDraft): Promise<boolean> {

@@ -11,7 +11,7 @@ import { LoadingState } from '../../components/LoadingState';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionLabel } from '../../components/SectionLabel';
-import { useDrawDistance } from '../../hooks/useDrawDistance';
+import { useStagedRows } from '../../hooks/useStagedRows';
 import { useSurroundingLanguage } from '../../hooks/useSurroundingLanguage';
 import { formatRelativeDate } from '../../i18n/formatting';
 import type { RootScreenProps } from '../../navigation/types';
@@ -49,7 +49,7 @@ function NoteContent({ conversation, onClose }: NoteContentProps) {
   const language = useSurroundingLanguage();
   const records = useRecords('utterances', conversation.id);
   const utterances = useMemo(() => sortByTime(records ?? [], ({ startedAt }) => startedAt), [records]);
-  const drawDistance = useDrawDistance(utterances.length > 0);
+  const stagedRows = useStagedRows(utterances);
   const date = formatRelativeDate(conversation.createdAt, language);
 
   const overview = (
@@ -79,8 +79,7 @@ function NoteContent({ conversation, onClose }: NoteContentProps) {
       }
     >
       <FlashList
-        data={utterances}
-        drawDistance={drawDistance}
+        {...stagedRows}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <TranscriptLine utterance={item} languages={conversation.languages} />}
         ListHeaderComponent={overview}

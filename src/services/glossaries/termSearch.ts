@@ -78,6 +78,11 @@ function selectFuzzyCandidates<Item extends TermDraft>(terms: readonly Item[], p
   return termsByMissCount.flat().slice(0, MAX_FUZZY_CANDIDATE_COUNT);
 }
 
+export function preloadFuzzySearch(): void {
+  // `findFuzzyMatches` repeats a failed download.
+  import('fuse.js').catch(() => undefined);
+}
+
 /** Returns near matches, best first. Fuse ranks only a shortlist: it is too slow for 20,000 terms. */
 export async function findFuzzyMatches<Item extends TermDraft>(
   terms: readonly Item[],

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useRef, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -9,7 +9,7 @@ import { listStyles } from '../../../components/ListSeparator';
 import { SearchField } from '../../../components/SearchField';
 import { Toggle } from '../../../components/Toggle';
 import { colors } from '../../../constants/theme';
-import { useDrawDistance } from '../../../hooks/useDrawDistance';
+import { useStagedRows } from '../../../hooks/useStagedRows';
 import type { Glossary, Term } from '../../../services/sync/records';
 import { updateGlossary } from '../../../stores/glossaryStore';
 import { useTermSearch } from '../hooks/useTermSearch';
@@ -25,12 +25,29 @@ interface TermListProps {
 /** Otherwise the list stays anchored to a row, and a new first row appears above the viewport. */
 const POSITION_ANCHORING = { disabled: true };
 
+/** Memoized, so that a keystroke in the search field does not render it. */
+const ActiveToggle = memo(function ActiveToggle({ glossary }: { glossary: Glossary }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.activeRow}>
+      <AppText variant="label" color={colors.textSecondary} style={styles.activeLabel}>
+        {t('glossary.useWhenInterpreting')}
+      </AppText>
+      <Toggle
+        value={glossary.active}
+        accessibilityLabel={t('glossary.useWhenInterpreting')}
+        onValueChange={(active) => void updateGlossary(glossary, { active })}
+      />
+    </View>
+  );
+});
+
 export function TermList({ glossary, terms, onEdit }: TermListProps) {
   const { t } = useTranslation();
   const listRef = useRef<FlashListRef<Term>>(null);
   const [query, setQuery] = useState('');
-  const { matches, isFuzzy, isPending } = useTermSearch(terms, query);
-  const drawDistance = useDrawDistance();
+  const { matches, isFuzzy } = useTermSearch(terms, query);
+  const stagedRows = useStagedRows(matches);
 
   function changeQuery(text: string) {
     setQuery(text);
@@ -41,25 +58,15 @@ export function TermList({ glossary, terms, onEdit }: TermListProps) {
     <>
       <View style={styles.toolbar}>
         <SearchField value={query} onChangeText={changeQuery} placeholder={t('glossary.search')} />
-        <View style={styles.activeRow}>
-          <AppText variant="label" color={colors.textSecondary} style={styles.activeLabel}>
-            {t('glossary.useWhenInterpreting')}
-          </AppText>
-          <Toggle
-            value={glossary.active}
-            accessibilityLabel={t('glossary.useWhenInterpreting')}
-            onValueChange={(active) => void updateGlossary(glossary, { active })}
-          />
-        </View>
+        <ActiveToggle glossary={glossary} />
         {isFuzzy && matches.length > 0 && <AppText variant="secondary">{t('glossary.similarTerms')}</AppText>}
       </View>
       <FlashList
         ref={listRef}
-        data={matches}
-        drawDistance={drawDistance}
+        {...stagedRows}
         keyExtractor={(term) => term.id}
         renderItem={({ item }) => <TermRow term={item} onEdit={onEdit} />}
-        ListEmptyComponent={isPending ? null : <EmptyState icon="search" title={t('glossary.noMatches')} />}
+        ListEmptyComponent={<EmptyState icon="search" title={t('glossary.noMatches')} />}
         contentContainerStyle={listStyles.content}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

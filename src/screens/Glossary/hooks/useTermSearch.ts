@@ -3,6 +3,7 @@ import { useEffect, useMemo, useState } from 'react';
 import {
   findFuzzyMatches,
   findSubstringMatches,
+  preloadFuzzySearch,
   prepareSearch,
 } from '../../../services/glossaries/termSearch';
 import type { Term } from '../../../services/sync/records';
@@ -14,10 +15,12 @@ export function useTermSearch(terms: readonly Term[], query: string) {
     [terms, query],
   );
   const isFuzzy = substringMatches.length === 0;
-  const [fuzzyMatches, setFuzzyMatches] = useState<readonly Term[] | null>(null);
-  if (!isFuzzy && fuzzyMatches) setFuzzyMatches(null);
+  // The previous result stays while a fuzzy search runs, so that the list recycles its rows.
+  const [result, setResult] = useState({ matches: substringMatches, isFuzzy });
+  if (!isFuzzy && result.matches !== substringMatches) setResult({ matches: substringMatches, isFuzzy });
 
   useEffect(() => prepareSearch(terms), [terms]);
+  useEffect(preloadFuzzySearch, []);
 
   useEffect(() => {
     if (!isFuzzy) return;
@@ -25,11 +28,11 @@ export function useTermSearch(terms: readonly Term[], query: string) {
     void findFuzzyMatches(terms, query)
       // Offline, a browser may be unable to fetch fuse.js.
       .catch(() => [])
-      .then((matches) => isCurrent && setFuzzyMatches(matches));
+      .then((matches) => isCurrent && setResult({ matches, isFuzzy }));
     return () => {
       isCurrent = false;
     };
   }, [isFuzzy, terms, query]);
 
-  return { matches: fuzzyMatches ?? substringMatches, isFuzzy, isPending: isFuzzy && !fuzzyMatches };
+  return result;
 }
