@@ -41,8 +41,6 @@ export const colors = {
   dangerFill: '#DC2626',
 } as const;
 
-export type ColorName = keyof typeof colors;
-
 /** Returns `hexColor` (#RRGGBB) with `opacity` (0 to 1) as its alpha channel. */
 export function withOpacity(hexColor: string, opacity: number): string {
   const alpha = Math.round(opacity * 255);

@@ -7,7 +7,7 @@ import { webRtc } from './webRtc';
 
 /** The server sends the member list every 5 s, so this much silence means a dead socket. */
 export const HEARTBEAT_TIMEOUT_MS = 15_000;
-export const MEDIA_TIMEOUT_MS = 20_000;
+const MEDIA_TIMEOUT_MS = 20_000;
 /** Below this close code, React Native fills `reason` with the system's error message. */
 const MIN_SERVER_ERROR_CLOSE_CODE = 4000;
 

@@ -14,7 +14,7 @@ export function isDateMemory(memory: Memory): memory is DateMemory {
  * Returns the day on which `date` falls in `year` of its own calendar. A day that the month lacks becomes
  * the month's last day, and a leap month that the year lacks becomes the regular month.
  */
-export function findDayInYear(date: MemoryDate, year: number, calendars: Calendars): EpochDay | undefined {
+function findDayInYear(date: MemoryDate, year: number, calendars: Calendars): EpochDay | undefined {
   const findMonth = calendars[date.calendar];
   const month = findMonth?.(year, date.month, date.isLeapMonth) ?? findMonth?.(year, date.month, false);
   return month && month.firstDay + Math.min(date.day, month.dayCount) - 1;

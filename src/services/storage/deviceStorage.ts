@@ -7,7 +7,7 @@ import type { StorageEntry } from './types';
 export const DEVICE_OWNER = 'device';
 
 /** Android cannot read back a value of about 2 MB; this leaves a wide margin. */
-export const MAX_VALUE_BYTES = 500_000;
+const MAX_VALUE_BYTES = 500_000;
 
 /** Emits each failed write, so that the interface can say so. */
 export const writeFailures = createEmitter<unknown>();

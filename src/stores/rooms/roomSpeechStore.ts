@@ -19,7 +19,7 @@ export const useRoomSpeechStore = create(() => ({ hasConfirmedEarphones: false }
 
 const queuedUtteranceIds = new Set<string>();
 
-export function isContinuousMode(mode: MicrophoneMode | null): boolean {
+function isContinuousMode(mode: MicrophoneMode | null): boolean {
   return mode === 'openMic' || mode === 'lecture';
 }
 

@@ -42,7 +42,7 @@ export const initialRoomState: RoomState = {
 
 export const useRoomStore = create(() => initialRoomState);
 
-export function selectOwnParticipant({ room }: RoomState): ParticipantResponse | undefined {
+function selectOwnParticipant({ room }: RoomState): ParticipantResponse | undefined {
   return room?.participants.find(({ userId }) => userId === getCurrentUserId());
 }
 
