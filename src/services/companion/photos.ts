@@ -2,6 +2,7 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
 import { ApiError } from '../../api/ApiError';
+import { withSystemDialog } from '../feedback/systemDialog';
 
 const MAX_EDGE_PIXELS = 1024;
 const JPEG_QUALITIES = [0.75, 0.5, 0.25];
@@ -24,6 +25,6 @@ export async function encodePhoto(uri: string): Promise<string> {
 
 /** Returns the chosen picture's URI, or null. The system's picker needs no permission. */
 export async function pickPhoto(): Promise<string | null> {
-  const { assets } = await launchImageLibraryAsync({ mediaTypes: 'images' });
+  const { assets } = await withSystemDialog(() => launchImageLibraryAsync({ mediaTypes: 'images' }));
   return assets?.[0]?.uri ?? null;
 }

@@ -2,13 +2,14 @@ import { getDocumentAsync } from 'expo-document-picker';
 
 import { ApiError } from '../../api/ApiError';
 import { uploadRoomFile } from '../../api/generated';
+import { withSystemDialog } from '../feedback/systemDialog';
 import type { PickedFile } from './types';
 
 export const MAX_FILE_SIZE_BYTES = 25 * 1024 * 1024;
 
 /** Resolves to null when the user cancels. */
 export async function pickFile(): Promise<PickedFile | null> {
-  const { assets } = await getDocumentAsync({ base64: false });
+  const { assets } = await withSystemDialog(() => getDocumentAsync({ base64: false }));
   if (!assets) {
     return null;
   }

@@ -2,6 +2,8 @@ import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
+import { withSystemDialog } from '../feedback/systemDialog';
+import { toLocalFileName } from './localFileName';
 import type { Sharing } from './types';
 
 /** Android fails an intent of about 500 KB, so longer text is shared as a file. */
@@ -14,7 +16,7 @@ export const sharing: Sharing = {
       const name = `${[...title].slice(0, MAX_FILE_NAME_LENGTH).join('')}.txt`;
       await sharing.shareTextFile({ name, mimeType: 'text/plain', text });
     } else {
-      await Share.share({ title, message: text }, { subject: title });
+      await withSystemDialog(() => Share.share({ title, message: text }, { subject: title }));
     }
     return 'shared';
   },
@@ -22,9 +24,9 @@ export const sharing: Sharing = {
   shareTextFile: ({ text, ...file }) => sharing.shareFile({ ...file, content: text }),
 
   async shareFile({ name, mimeType, content }) {
-    const file = new File(Paths.cache, name.replace(/[\\/:*?"<>|#%]/g, '_'));
+    const file = new File(Paths.cache, toLocalFileName(name));
     file.create({ overwrite: true });
     file.write(content);
-    await shareAsync(file.uri, { mimeType });
+    await withSystemDialog(() => shareAsync(file.uri, { mimeType }));
   },
 };

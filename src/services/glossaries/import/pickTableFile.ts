@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 
+import { withSystemDialog } from '../../feedback/systemDialog';
 import { ImportError } from './ImportError';
 import { decodeFile } from './readTable';
 
@@ -9,7 +10,7 @@ export const MAX_FILE_MEGABYTES = 20;
 /** Lets the user choose a file and returns its name and text, or null if they cancel. */
 export async function pickTableFile(): Promise<{ name: string; text: string } | null> {
   // No `type` filter: Android providers report CSV under many MIME types.
-  const { assets } = await getDocumentAsync({ base64: false });
+  const { assets } = await withSystemDialog(() => getDocumentAsync({ base64: false }));
   if (!assets) return null;
 
   const [asset] = assets;
