@@ -12,6 +12,7 @@ jest.mock('react-native-callkeep', () => ({
   addEventListener: jest.fn(() => ({ remove: jest.fn() })),
   startCall: jest.fn(),
   endCall: jest.fn(),
+  setMutedCall: jest.fn(),
   toggleAudioRouteSpeaker: jest.fn(),
 }));
 jest.mock('react-native-incall-manager', () => ({
@@ -100,4 +101,9 @@ test('only iOS selects the speaker again when it restores the audio session', as
   jest.mocked(InCallManager.setForceSpeakerphoneOn).mockClear();
   systemCall.restoreAudioSession?.();
   expect(InCallManager.setForceSpeakerphoneOn).toHaveBeenCalledTimes(isAndroid ? 0 : 1);
+});
+
+test('only iOS reports the mute state to CallKeep', async () => {
+  (await startSystemCall(options)).setMuted(true);
+  expect(CallKeep.setMutedCall).toHaveBeenCalledTimes(isAndroid ? 0 : 1);
 });

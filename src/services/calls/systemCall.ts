@@ -103,7 +103,10 @@ async function startNativeCall(options: SystemCallOptions): Promise<SystemCall> 
       else audio.setSpeakerOn(isOn);
     },
     restoreAudioSession: audio.restoreAudioSession,
-    setMuted: (isMuted) => CallKeep.setMutedCall(callId, isMuted),
+    setMuted(isMuted) {
+      // On Android this sets only CallKeep's own flag, and the next route change reports an unmute.
+      if (Platform.OS === 'ios') CallKeep.setMutedCall(callId, isMuted);
+    },
     reportConnected() {
       if (Platform.OS === 'android') CallKeep.setCurrentCallActive(callId);
       else CallKeep.reportConnectedOutgoingCallWithUUID(callId);
