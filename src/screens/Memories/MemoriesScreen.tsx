@@ -11,7 +11,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionLabel } from '../../components/SectionLabel';
 import { SyncIndicator } from '../../components/SyncIndicator';
 import { colors } from '../../constants/theme';
-import { useDrawDistance } from '../../hooks/useDrawDistance';
+import { useStagedRows } from '../../hooks/useStagedRows';
 import { useSyncOnFocus } from '../../hooks/useSyncOnFocus';
 import type { RootScreenProps } from '../../navigation/types';
 import type { Memory } from '../../services/sync/records';
@@ -27,7 +27,7 @@ export function MemoriesScreen({ navigation }: RootScreenProps<'Memories'>) {
   const { t } = useTranslation();
   const memories = useRecords('memories');
   const rows = useMemoryRows(memories);
-  const drawDistance = useDrawDistance(rows.length > 0);
+  const stagedRows = useStagedRows(rows);
   // A new `key` gives each opening of the editor a fresh form.
   const [editor, setEditor] = useState<{ key: number; isVisible: boolean; memory?: Memory }>({
     key: 0,
@@ -78,8 +78,7 @@ export function MemoriesScreen({ navigation }: RootScreenProps<'Memories'>) {
       )}
       {!!memories?.length && (
         <FlashList
-          data={rows}
-          drawDistance={drawDistance}
+          {...stagedRows}
           keyExtractor={({ key }) => key}
           getItemType={({ type }) => type}
           renderItem={({ item }) => renderRow(item)}

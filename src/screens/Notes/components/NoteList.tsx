@@ -3,7 +3,7 @@ import { memo } from 'react';
 
 import { ListSeparator, listStyles } from '../../../components/ListSeparator';
 import { SectionLabel } from '../../../components/SectionLabel';
-import { useDrawDistance } from '../../../hooks/useDrawDistance';
+import { useStagedRows } from '../../../hooks/useStagedRows';
 import { useSurroundingLanguage } from '../../../hooks/useSurroundingLanguage';
 import { formatRelativeDate } from '../../../i18n/formatting';
 import type { NoteRow } from '../hooks/useNoteRows';
@@ -14,11 +14,10 @@ const SCROLL_ANCHORING = { disabled: true };
 
 /** Memoized, so that the screen renders no row until `rows` changes. */
 export const NoteList = memo(function NoteList({ rows }: { rows: readonly NoteRow[] }) {
-  const drawDistance = useDrawDistance();
+  const stagedRows = useStagedRows(rows);
   return (
     <FlashList
-      data={rows}
-      drawDistance={drawDistance}
+      {...stagedRows}
       keyExtractor={({ type, conversation }) => `${type}/${conversation.id}`}
       getItemType={({ type }) => type}
       renderItem={renderRow}
