@@ -31,6 +31,14 @@ test('offline deletion wipes the device and keeps only the refresh token', async
   expect(await secretStorage.getItem('pendingDeletions')).toBe('["guest-refresh"]');
 });
 
+test('deletion also removes what an interrupted merge left of an earlier user', async () => {
+  await writeItems('earlier-guest', [['note', 'text']]);
+
+  await deleteAccountOffline();
+
+  expect(await listKeys('earlier-guest')).toEqual([]);
+});
+
 test("a pending deletion is sent with the deleted account's token, not the current one", async () => {
   await deleteAccountOffline();
   await startSession(ACCOUNT);

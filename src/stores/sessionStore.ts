@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import { sessionEndings, type SessionEnding } from '../api/accessToken';
 import { clearCredentials, loadCredentials, saveCredentials, type Credentials } from '../api/credentials';
 import { createGuest } from '../api/generated';
-import { DEVICE_OWNER } from '../services/storage/deviceStorage';
+import { DEVICE_OWNER, listStoredUserIds, wipeUserStorage } from '../services/storage/deviceStorage';
 import { createStoredValue } from '../services/storage/storedValue';
 import { usePreferencesStore } from './preferencesStore';
 import { loadUserStores, resetUserStores, transferUserData, wipeUserData } from './userStores';
@@ -80,6 +80,8 @@ export async function wipeSession(userId: string): Promise<void> {
   resetUserStores();
   try {
     await wipeUserData(userId);
+    // A transfer that failed or was interrupted leaves its source user's values.
+    await Promise.all((await listStoredUserIds()).map(wipeUserStorage));
     await storedDataOwner.remove(DEVICE_OWNER);
   } finally {
     await clearCredentials();

@@ -3,7 +3,7 @@ import { openSocket } from '../../api/openSocket';
 import { type Clip, toPcmBytes } from '../audio';
 
 export const HEARTBEAT_INTERVAL_MS = 10_000;
-/** Keeps an audio frame below the server's limit of 64 KB. */
+/** Keeps an audio frame well below the server's `MAX_SOCKET_FRAME_SIZE`. */
 const MAX_FRAME_SAMPLE_COUNT = 16_000;
 const TURN_ID_BYTE_COUNT = 4;
 

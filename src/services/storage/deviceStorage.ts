@@ -52,6 +52,14 @@ export function listKeys(owner: string, keyPrefix = ''): Promise<string[]> {
   return enqueue(() => findKeys(owner, keyPrefix));
 }
 
+/** Returns the id of every user who has a stored value. */
+export function listStoredUserIds(): Promise<string[]> {
+  return enqueue(async () => {
+    const owners = (await keyValueStorage.getAllKeys()).map((storageKey) => storageKey.split('/')[0]);
+    return [...new Set(owners)].filter((owner) => owner !== DEVICE_OWNER);
+  });
+}
+
 export function readItems(owner: string, keys: string[]): Promise<(string | null)[]> {
   return enqueue(() => keyValueStorage.getItems(keys.map((key) => toStorageKey(owner, key))));
 }
