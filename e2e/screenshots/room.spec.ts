@@ -94,6 +94,18 @@ test('room failures', async ({ createPerson, createAccount }) => {
   await captureScene(page, 'room-offline');
 });
 
+test('loading room', async ({ createPerson }) => {
+  const host = await createPerson({ path: null });
+  const { page, t } = host;
+  const room = await createRoom(host);
+  // A socket that sends nothing keeps the room loading.
+  await page.routeWebSocket(`**/rooms/${room.id}/socket`, () => undefined);
+  await page.goto(`/rooms/${room.id}`);
+  await expect(page.getByRole('button', { name: t('common.back') })).toBeVisible();
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScene(page, 'room-loading');
+});
+
 test('empty room and open mic', async ({ createPerson }) => {
   const host = await createPerson({ path: null });
   const { page, t } = host;

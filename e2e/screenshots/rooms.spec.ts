@@ -1,3 +1,4 @@
+import { API_URL } from '../support/addresses';
 import { expect, test } from '../support/fixtures';
 import { createRoom, joinRoom } from '../support/rooms';
 import { captureScene } from '../support/scenes';
@@ -22,6 +23,16 @@ test('rooms tab without rooms', async ({ createPerson }) => {
   await page.context().setOffline(true);
   await expect(page.getByText(t('common.noConnection'))).toBeVisible();
   await captureScene(page, 'rooms-offline-empty');
+});
+
+test('rooms tab with a server error', async ({ createPerson }) => {
+  const { page, t } = await createPerson({ path: null });
+  await page.route(`${API_URL}/rooms`, (route) =>
+    route.fulfill({ status: 500, json: { code: 'server_error', message: 'internal server error' } }),
+  );
+  await page.goto('/rooms');
+  await expect(page.getByText(t('errors.unknown'))).toBeVisible();
+  await captureScene(page, 'rooms-error');
 });
 
 test('rooms tab with rooms', async ({ createPerson, createAccount }) => {

@@ -40,12 +40,17 @@ def get_driver_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
-def create_database_engine(settings: Settings) -> AsyncEngine:
+def create_database_engine(settings: Settings, *, is_autocommit: bool = False) -> AsyncEngine:
+    """With is_autocommit a statement takes one round trip: there is no ping, BEGIN or COMMIT.
+
+    The first statement after a database restart then fails, so its caller must retry.
+    """
     return create_async_engine(
         get_driver_url(settings.database_url),
         pool_size=settings.database_pool_size,
         max_overflow=0,
-        pool_pre_ping=True,
+        pool_pre_ping=not is_autocommit,
+        isolation_level="AUTOCOMMIT" if is_autocommit else None,
         # Statement parameters are user text, and exceptions are logged.
         hide_parameters=True,
         connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},

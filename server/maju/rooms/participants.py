@@ -5,7 +5,7 @@ from datetime import timedelta
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select, update
+from sqlalchemy import ColumnElement, bindparam, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from maju.database import get_current_time
@@ -26,6 +26,12 @@ PRESENCE_TIMEOUT = timedelta(seconds=60)
 # The host always counts toward capacity, so the host can rejoin without exceeding it.
 COUNTS_TOWARD_CAPACITY = (Participant.role == "host") | (Participant.status == "present")
 
+SELECT_ROOM_AND_PARTICIPANT = (
+    select(Room, Participant)
+    .join(Participant)
+    .where(Room.id == bindparam("room_id"), Participant.user_id == bindparam("user_id"))
+)
+
 
 async def get_participant(session: AsyncSession, room_id: UUID, user_id: UUID) -> Participant:
     """Return a participant who may read the room: one who joined it and was not kicked."""
@@ -35,6 +41,26 @@ async def get_participant(session: AsyncSession, room_id: UUID, user_id: UUID) -
     if participant.status == "kicked":
         raise KickedError
     return participant
+
+
+async def get_room_and_participant(
+    session: AsyncSession, room_id: UUID, user_id: UUID
+) -> tuple[Room, Participant]:
+    """As get_participant, with the room from the same snapshot."""
+    rows = await session.execute(SELECT_ROOM_AND_PARTICIPANT, {"room_id": room_id, "user_id": user_id})
+    row = rows.one_or_none()
+    if row is None:
+        raise NotFoundError("room")
+    room, participant = row
+    if participant.status == "kicked":
+        raise KickedError
+    return room, participant
+
+
+def has_recent_presence(participant: Participant) -> bool:
+    """Whether participant is present and cannot time out before the next heartbeats."""
+    elapsed_time = get_current_time() - participant.last_seen_at
+    return participant.status == "present" and elapsed_time < PRESENCE_TIMEOUT / 2
 
 
 def check_can_write(room: Room, participant: Participant) -> None:

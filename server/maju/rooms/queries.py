@@ -5,7 +5,7 @@ from collections.abc import Collection
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from maju.accounts.models import Plan, User
@@ -25,6 +25,17 @@ from maju.rooms.schemas import (
 )
 
 ROOM_PAGE_SIZE = 30
+
+# Built once, because each connection and each change of a room runs them.
+SELECT_LISTED_PARTICIPANTS = (
+    select(Participant.user_id, Participant.display_name, Participant.language, Participant.role)
+    .add_columns((Participant.status == "present").label("is_present"))
+    .where(Participant.room_id == bindparam("room_id"), COUNTS_TOWARD_CAPACITY)
+    .order_by(Participant.joined_at)
+)
+SELECT_HOST_PLAN_AND_FILE_COUNT = select(
+    User.plan, select(func.count()).where(SharedFile.room_id == bindparam("room_id")).scalar_subquery()
+).where(User.id == bindparam("host_id"))
 
 
 async def get_host_plan(session: AsyncSession, room: Room) -> Plan:
@@ -46,29 +57,16 @@ async def get_room_host_id(session: AsyncSession, room_id: UUID, user_id: UUID) 
 
 async def describe_room(session: AsyncSession, room: Room) -> RoomResponse:
     """Return the host's view of room. Pass it through restrict_room for any other user."""
-    participants = await session.scalars(
-        select(Participant)
-        .where(Participant.room_id == room.id, COUNTS_TOWARD_CAPACITY)
-        .order_by(Participant.joined_at)
-    )
-    host_plan = await get_host_plan(session, room)
-    file_count = await session.scalar(select(func.count()).where(SharedFile.room_id == room.id))
+    parameters = {"room_id": room.id, "host_id": room.host_id}
+    participants = await session.execute(SELECT_LISTED_PARTICIPANTS, parameters)
+    host_plan, file_count = (await session.execute(SELECT_HOST_PLAN_AND_FILE_COUNT, parameters)).one()
     return RoomResponse(
         **dict(RoomFields.model_validate(room)),
         code=room.code if room.state == "open" else None,
         host_plan=host_plan,
         max_capacity=CAPACITY_LIMITS[host_plan],
-        participants=[
-            ParticipantResponse(
-                user_id=participant.user_id,
-                display_name=participant.display_name,
-                language=participant.language,
-                role=participant.role,
-                is_present=participant.status == "present",
-            )
-            for participant in participants
-        ],
-        file_count=file_count or 0,
+        participants=[ParticipantResponse(**fields) for fields in participants.mappings()],
+        file_count=file_count,
     )
 
 

@@ -6,14 +6,16 @@ socket. It never waits for a socket, so a slow client delays no one.
 
 import asyncio
 import logging
-import time
-from collections.abc import Iterator
-from contextlib import contextmanager, suppress
+from collections.abc import AsyncIterator, Iterator
+from contextlib import asynccontextmanager, contextmanager, suppress
 from dataclasses import dataclass, field
 from uuid import UUID
 
+from sqlalchemy.ext.asyncio import async_sessionmaker
+
 from maju.context import AppContext
 from maju.conversations.models import Utterance
+from maju.database import Database, create_database_engine
 from maju.errors import NotFoundError
 from maju.rooms.events import EVENT_PAGE_SIZE, get_room_topic, list_events, lock_room
 from maju.rooms.messages import (
@@ -26,6 +28,7 @@ from maju.rooms.models import Room, RoomEvent
 from maju.rooms.participants import record_presence
 from maju.rooms.queries import describe_room, restrict_room
 from maju.rooms.schemas import RoomResponse
+from maju.sockets import run_until_first_exit
 
 HEARTBEAT_INTERVAL_SECONDS = 10
 RETRY_DELAY_SECONDS = 1
@@ -73,44 +76,54 @@ def serialize_event(event: RoomEvent, utterance: Utterance | None) -> str:
 
 
 class RoomRelay:
-    def __init__(self, context: AppContext, room_id: UUID, last_sequence: int) -> None:
+    def __init__(
+        self, context: AppContext, autocommit_database: Database, room_id: UUID, last_sequence: int
+    ) -> None:
         self.subscribers: set[Subscriber] = set()
         self._context = context
+        self._autocommit_database = autocommit_database
         self._room_id = room_id
         self._last_sequence = last_sequence
-        self._next_heartbeat_time = time.monotonic() + HEARTBEAT_INTERVAL_SECONDS
 
     async def relay_forever(self) -> None:
+        # A heartbeat waits for the room's row lock and the main pool, so it has a task of its own.
+        await run_until_first_exit(self._follow_log(), self._run_heartbeats())
+
+    async def _follow_log(self) -> None:
         with self._context.notifications.subscribe(get_room_topic(self._room_id)) as signal:
             while True:
                 signal.clear()
                 try:
-                    await self._run_heartbeat_if_due()
                     await self._relay_new_events()
-                except NotFoundError:
-                    for subscriber in self.subscribers:
-                        subscriber.dropped.set()
                 except Exception:
                     logger.exception("room relay failed; retrying")
                     await asyncio.sleep(RETRY_DELAY_SECONDS)
                     continue
+                # The timeout recovers an event whose notification was lost.
                 with suppress(TimeoutError):
-                    await asyncio.wait_for(signal.wait(), self._next_heartbeat_time - time.monotonic())
+                    async with asyncio.timeout(HEARTBEAT_INTERVAL_SECONDS):
+                        await signal.wait()
 
-    async def _run_heartbeat_if_due(self) -> None:
-        if time.monotonic() < self._next_heartbeat_time:
-            return
-        self._next_heartbeat_time = time.monotonic() + HEARTBEAT_INTERVAL_SECONDS
-        async with self._context.database.begin() as session:
-            room = await lock_room(session, self._room_id)
-            await record_presence(session, room, {subscriber.user_id for subscriber in self.subscribers})
+    async def _run_heartbeats(self) -> None:
+        while True:
+            await asyncio.sleep(HEARTBEAT_INTERVAL_SECONDS)
+            try:
+                async with self._context.database.begin() as session:
+                    room = await lock_room(session, self._room_id)
+                    user_ids = {subscriber.user_id for subscriber in self.subscribers}
+                    await record_presence(session, room, user_ids)
+            except NotFoundError:
+                for subscriber in self.subscribers:
+                    subscriber.dropped.set()
+            except Exception:
+                logger.exception("room heartbeat failed")
 
     async def _relay_new_events(self) -> None:
         while await self._relay_event_page() == EVENT_PAGE_SIZE:
             pass
 
     async def _relay_event_page(self) -> int:
-        async with self._context.database() as session:
+        async with self._autocommit_database() as session:
             events = await list_events(session, self._room_id, self._last_sequence)
             # The state goes first, so that a client knows the participant whom an event names.
             if any(event.type in STATE_EVENT_TYPES for event, _ in events):
@@ -140,7 +153,8 @@ class RoomRelay:
 class RoomRelays:
     """Runs a relay for each room that has a socket in this process."""
 
-    def __init__(self, context: AppContext) -> None:
+    def __init__(self, context: AppContext, autocommit_database: Database) -> None:
+        self.autocommit_database = autocommit_database
         self.admission_slots = asyncio.Semaphore(MAX_CONCURRENT_ADMISSIONS)
         self._context = context
         self._relays: dict[UUID, tuple[RoomRelay, asyncio.Task[None]]] = {}
@@ -149,7 +163,7 @@ class RoomRelays:
     def subscribe(self, room_id: UUID, user_id: UUID, last_sequence: int) -> Iterator[Subscriber]:
         """Queue every event that commits from now on. last_sequence is any committed sequence number."""
         if room_id not in self._relays:
-            relay = RoomRelay(self._context, room_id, last_sequence)
+            relay = RoomRelay(self._context, self.autocommit_database, room_id, last_sequence)
             self._relays[room_id] = (relay, asyncio.create_task(relay.relay_forever()))
         relay, task = self._relays[room_id]
         subscriber = Subscriber(user_id)
@@ -161,3 +175,13 @@ class RoomRelays:
             if not relay.subscribers:
                 task.cancel()
                 del self._relays[room_id]
+
+
+@asynccontextmanager
+async def open_relays(context: AppContext) -> AsyncIterator[RoomRelays]:
+    """Room sockets get their own pool, so that an utterance never queues behind requests or handshakes."""
+    engine = create_database_engine(context.settings, is_autocommit=True)
+    try:
+        yield RoomRelays(context, async_sessionmaker(engine))
+    finally:
+        await engine.dispose()

@@ -14,7 +14,7 @@ from maju.limits.dependencies import SMALL_BODY_SIZE, WRITES, get_caller, limit_
 from maju.limits.service import RateLimit
 from maju.rooms import queries, service
 from maju.rooms.codes import resolve_code
-from maju.rooms.relay import RoomRelays
+from maju.rooms.relay import open_relays
 from maju.rooms.schemas import (
     ParticipantUpdate,
     RoomCreate,
@@ -37,8 +37,8 @@ CODE_ATTEMPTS = RateLimit(
 
 @asynccontextmanager
 async def create_relays(app: FastAPI) -> AsyncIterator[None]:
-    app.state.room_relays = RoomRelays(app.state.context)
-    yield
+    async with open_relays(app.state.context) as app.state.room_relays:
+        yield
 
 
 router = APIRouter(prefix="/rooms", tags=["rooms"], max_body_size=SMALL_BODY_SIZE, lifespan=create_relays)
@@ -108,7 +108,13 @@ async def open_room_socket(
     last_utterance_id: Annotated[UUID | None, Query(alias="after")] = None,
 ) -> None:
     async def serve_user(user: User) -> None:
-        socket = RoomSocket(websocket=websocket, context=context, room_id=room_id, user_id=user.id)
-        await socket.serve(websocket.app.state.room_relays, last_utterance_id)
+        socket = RoomSocket(
+            websocket=websocket,
+            context=context,
+            relays=websocket.app.state.room_relays,
+            room_id=room_id,
+            user_id=user.id,
+        )
+        await socket.serve(last_utterance_id)
 
     await serve_socket(websocket, context, serve_user)

@@ -1,16 +1,18 @@
 """One participant's room socket: the room's state, the missed utterances, then live events."""
 
 import asyncio
-from contextlib import suppress
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager, suppress
 from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
 from fastapi import WebSocket
 from pydantic import TypeAdapter, ValidationError
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from maju.context import AppContext
-from maju.errors import ApiError, NotFoundError
+from maju.errors import ApiError
 from maju.limits.service import Caller, RateLimit, consume_rate_limit
 from maju.rooms import service
 from maju.rooms.errors import AbsentError, RoomLeftError
@@ -26,7 +28,13 @@ from maju.rooms.messages import (
     UtteranceReference,
 )
 from maju.rooms.models import Participant, Room
-from maju.rooms.participants import admit_participant, check_can_write, get_participant
+from maju.rooms.participants import (
+    admit_participant,
+    check_can_write,
+    get_participant,
+    get_room_and_participant,
+    has_recent_presence,
+)
 from maju.rooms.queries import describe_room
 from maju.rooms.relay import Frame, RoomRelays, Subscriber, serialize_room
 from maju.rooms.utterances import add_utterance
@@ -45,11 +53,12 @@ CLIENT_MESSAGE_ADAPTER: TypeAdapter[RoomClientMessage] = TypeAdapter(RoomClientM
 class RoomSocket:
     websocket: WebSocket
     context: AppContext
+    relays: RoomRelays
     room_id: UUID
     user_id: UUID
 
-    async def serve(self, relays: RoomRelays, last_utterance_id: UUID | None) -> None:
-        await run_until_first_exit(self._relay_room(relays, last_utterance_id), self._send_pings())
+    async def serve(self, last_utterance_id: UUID | None) -> None:
+        await run_until_first_exit(self._relay_room(last_utterance_id), self._send_pings())
 
     async def _send_pings(self) -> None:
         """Pings need no database, so an overloaded server does not make its clients reconnect."""
@@ -57,11 +66,10 @@ class RoomSocket:
             await asyncio.sleep(PING_INTERVAL_SECONDS)
             await self.websocket.send_text(PING_TEXT)
 
-    async def _relay_room(self, relays: RoomRelays, last_utterance_id: UUID | None) -> None:
-        async with relays.admission_slots:
-            admission_sequence = await self._admit()
+    async def _relay_room(self, last_utterance_id: UUID | None) -> None:
+        admission_sequence = await self._admit()
         # Subscribing before reading the backlog leaves no gap; _send_frames skips the overlap.
-        with relays.subscribe(self.room_id, self.user_id, admission_sequence) as subscriber:
+        with self.relays.subscribe(self.room_id, self.user_id, admission_sequence) as subscriber:
             room, participant = await self._send_room()
             last_sequence = participant.leave_sequence or room.last_sequence
             await self._send_backlog(participant, last_utterance_id, last_sequence)
@@ -73,8 +81,19 @@ class RoomSocket:
                 self._wait_until_dropped(subscriber),
             )
 
+    @asynccontextmanager
+    async def _open_read_session(self) -> AsyncIterator[AsyncSession]:
+        """Holds an admission slot, so nothing may be sent to the client inside."""
+        async with self.relays.admission_slots, self.relays.autocommit_database() as session:
+            yield session
+
     async def _admit(self) -> int:
         """Make the user present, unless the room is read-only for them. Returns the last sequence."""
+        async with self._open_read_session() as session:
+            room, participant = await get_room_and_participant(session, self.room_id, self.user_id)
+        # The usual reconnection changes nothing, so it does not make the room's speakers wait for a lock.
+        if has_recent_presence(participant):
+            return room.last_sequence
         async with self.context.database.begin() as session:
             room = await lock_room(session, self.room_id)
             participant = await get_participant(session, self.room_id, self.user_id)
@@ -83,12 +102,8 @@ class RoomSocket:
             return room.last_sequence
 
     async def _send_room(self) -> tuple[Room, Participant]:
-        async with self.context.database() as session:
-            # Reading the room first makes the participant at least as recent as room.last_sequence.
-            room = await session.get(Room, self.room_id)
-            if room is None:
-                raise NotFoundError("room")
-            participant = await get_participant(session, self.room_id, self.user_id)
+        async with self._open_read_session() as session:
+            room, participant = await get_room_and_participant(session, self.room_id, self.user_id)
             description = await describe_room(session, room)
         await self.websocket.send_text(serialize_room(description, is_host=participant.role == "host"))
         return room, participant
@@ -98,11 +113,11 @@ class RoomSocket:
     ) -> None:
         after_sequence = participant.join_sequence
         if last_utterance_id:
-            async with self.context.database() as session:
+            async with self._open_read_session() as session:
                 resume_sequence = await find_utterance_sequence(session, self.room_id, last_utterance_id)
             after_sequence = max(after_sequence, resume_sequence or 0)
-        while True:
-            async with self.context.database() as session:
+        while after_sequence < last_sequence:
+            async with self._open_read_session() as session:
                 page = await list_utterances(session, self.room_id, after_sequence, last_sequence)
             if page:
                 utterances = [RoomUtterance.model_validate(utterance) for _, utterance in page]
@@ -124,8 +139,8 @@ class RoomSocket:
     async def _get_departure_error(self) -> ApiError:
         """Return the error whose code tells the client whether to reconnect."""
         async with self.context.database() as session:
-            participant = await get_participant(session, self.room_id, self.user_id)
-            check_can_write(await session.get_one(Room, self.room_id), participant)
+            room, participant = await get_room_and_participant(session, self.room_id, self.user_id)
+        check_can_write(room, participant)
         return RoomLeftError() if participant.status == "left" else AbsentError()
 
     async def _wait_until_dropped(self, subscriber: Subscriber) -> None:
@@ -135,7 +150,8 @@ class RoomSocket:
     async def _receive_messages(self, subscriber: Subscriber) -> None:
         while True:
             try:
-                frame = await asyncio.wait_for(receive_frame(self.websocket), RECEIVE_TIMEOUT_SECONDS)
+                async with asyncio.timeout(RECEIVE_TIMEOUT_SECONDS):
+                    frame = await receive_frame(self.websocket)
             except TimeoutError:
                 raise AbsentError from None
             try:
@@ -150,7 +166,9 @@ class RoomSocket:
 
     async def _handle_message(self, message: RoomClientMessage) -> None:
         if isinstance(message, SendUtteranceMessage):
-            await add_utterance(self.context, self.room_id, self.user_id, message)
+            await add_utterance(
+                self.context, self.relays.autocommit_database, self.room_id, self.user_id, message
+            )
         elif isinstance(message, SendSpeechStateMessage):
             # The indicator is cosmetic, so a refused one is dropped without an answer.
             with suppress(ApiError):
