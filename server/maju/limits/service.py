@@ -75,18 +75,27 @@ def get_allowances(limit: RateLimit, caller: Caller) -> dict[str, int]:
 
 async def consume_rate_limit(context: AppContext, limit: RateLimit, caller: Caller) -> None:
     """Count one use, and raise RateLimitError if it exceeds limit."""
-    async with context.database.begin() as session:
+    async with context.database() as session:
+        await session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
         await count_use(session, limit, caller)
 
 
-async def count_use(session: AsyncSession, limit: RateLimit, caller: Caller) -> None:
-    """As consume_rate_limit, in the caller's transaction: a rollback undoes the count."""
+async def count_use(autocommit_session: AsyncSession, limit: RateLimit, caller: Caller) -> None:
+    """As consume_rate_limit. In a transaction, callers from one address would queue for its row lock."""
     allowances = get_allowances(limit, caller)
-    windows = await session.execute(COUNT_USE, {"keys": list(allowances), "window": limit.window})
+    windows = await autocommit_session.execute(COUNT_USE, {"keys": list(allowances), "window": limit.window})
     for key, use_count, expires_at in windows:
-        # Raising rolls the count back, so one refused user cannot exhaust a shared address.
         if use_count > allowances[key]:
+            # A refused use does not count, so one user cannot exhaust a shared address.
+            await subtract_use(autocommit_session, limit, caller)
             raise RateLimitError(limit, expires_at)
+
+
+async def subtract_use(session: AsyncSession, limit: RateLimit, caller: Caller) -> None:
+    for key in get_allowances(limit, caller):
+        await session.execute(
+            update(RateWindow).filter_by(key=key).values(use_count=RateWindow.use_count - 1)
+        )
 
 
 async def check_rate_limit(context: AppContext, limit: RateLimit, caller: Caller) -> None:
@@ -106,7 +115,4 @@ async def check_rate_limit(context: AppContext, limit: RateLimit, caller: Caller
 async def refund_rate_limit(context: AppContext, limit: RateLimit, caller: Caller) -> None:
     """Take back one use, for an attempt that was counted in advance and then succeeded."""
     async with context.database.begin() as session:
-        for key in get_allowances(limit, caller):
-            await session.execute(
-                update(RateWindow).filter_by(key=key).values(use_count=RateWindow.use_count - 1)
-            )
+        await subtract_use(session, limit, caller)

@@ -32,7 +32,7 @@ from maju.sockets import run_until_first_exit
 
 HEARTBEAT_INTERVAL_SECONDS = 10
 RETRY_DELAY_SECONDS = 1
-# When a process dies, all its clients reconnect at once. They must not take the whole database pool.
+# When a process dies, all its clients reconnect at once. They must not take the whole autocommit pool.
 MAX_CONCURRENT_ADMISSIONS = 4
 MAX_QUEUED_FRAMES = 2 * EVENT_PAGE_SIZE
 STATE_EVENT_TYPES = {"join", "leave", "participants", "callState", "kick", "end", "file"}

@@ -127,7 +127,9 @@ async def test_transfer_to_a_member_makes_that_member_the_host(context, host, ro
     assert [participant["role"] for participant in transferred_room["participants"]] == ["host"]
 
 
-async def test_utterance_that_arrives_after_a_kick_is_refused(context, host, room, member):
+async def test_utterance_that_arrives_after_a_kick_is_refused(app, context, host, room, member):
     await kick_user(host, room, member)
+    database = app.state.room_relays.autocommit_database
+    message = SendUtteranceMessage(**build_utterance())
     with pytest.raises(KickedError):
-        await add_utterance(context, UUID(room["id"]), member.id, SendUtteranceMessage(**build_utterance()))
+        await add_utterance(context, database, UUID(room["id"]), member.id, message)
