@@ -17,7 +17,7 @@ function loadSheetModule(): void {
 }
 
 function DeferredSheet(props: SheetProps) {
-  const PresentedSheet = useSheetModule((state) => state.PresentedSheet);
+  const { PresentedSheet } = useSheetModule();
   const isOnline = useConnectivityStore((state) => state.isOnline);
   useEffect(loadSheetModule, [isOnline]);
   return PresentedSheet ? <PresentedSheet {...props} /> : null;
