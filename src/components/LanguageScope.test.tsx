@@ -33,5 +33,6 @@ test('a scope follows a change of its language', async () => {
 
   screen.rerender(renderScope('ar'));
 
-  expect(await screen.findByText('حفظ')).toBeOnTheScreen();
+  // On Android AppText prefixes a right-to-left mark, so the match is not exact.
+  expect(await screen.findByText('حفظ', { exact: false })).toBeOnTheScreen();
 });

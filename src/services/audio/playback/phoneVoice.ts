@@ -1,4 +1,5 @@
 import * as Speech from 'expo-speech';
+import { Platform } from 'react-native';
 
 import type { PlaybackResult } from '../types';
 import type { PhoneVoiceClip, PlayOptions } from './types';
@@ -20,7 +21,8 @@ export function playPhoneVoice(clip: PhoneVoiceClip, options: PlayOptions): Prom
       resolve('stopped');
     });
     Speech.speak(clip.text, {
-      language: clip.locale,
+      // On Android expo-speech reads the whole string as a language code, and ignores an unknown one.
+      language: Platform.OS === 'android' ? clip.locale.split('-')[0] : clip.locale,
       rate: options.speed,
       onStart: options.onStart,
       onDone: () => resolve('finished'),
