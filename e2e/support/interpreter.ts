@@ -77,7 +77,7 @@ export async function scriptTranscripts(
   await expect(await api.put('/dev/transcripts', { data: { transcripts } })).toBeOK();
 }
 
-/** Returns a function that counts the clips that have started playing. Call it before the page loads. */
+/** Returns a function that counts the clips that have played. Call it before the page loads. */
 export async function observePlayback(page: Page): Promise<() => number> {
   let clipCount = 0;
   await page.exposeFunction('reportPlayback', () => (clipCount += 1));
@@ -86,6 +86,12 @@ export async function observePlayback(page: Page): Promise<() => number> {
     HTMLMediaElement.prototype.play = async function () {
       await play.call(this);
       if (this.src.startsWith('blob:')) Reflect.get(window, 'reportPlayback')();
+    };
+    const { start } = AudioBufferSourceNode.prototype;
+    AudioBufferSourceNode.prototype.start = function (...parameters) {
+      // `ended` fires only if a running context has rendered the source.
+      this.addEventListener('ended', () => Reflect.get(window, 'reportPlayback')());
+      start.apply(this, parameters);
     };
   });
   return () => clipCount;

@@ -1,5 +1,6 @@
 import { CaptureError } from '../CaptureError';
 import { FRAME_SAMPLE_COUNT, SAMPLE_RATE } from '../pcm';
+import { openOutput } from '../playback/bufferPlayer.web';
 import type { Input, InputDevice, InputOptions } from './types';
 
 const PROCESSOR_NAME = 'capture';
@@ -96,6 +97,9 @@ async function open(options: InputOptions): Promise<Input> {
     await close();
     throw error;
   }
+
+  // A capture is usually followed by its spoken translation.
+  openOutput();
 
   for (const track of stream.getAudioTracks()) {
     track.onended = options.onInterruption;

@@ -64,3 +64,13 @@ test('the active playback names the group that is playing', async () => {
   await fakeDevice.finishSound();
   expect(playbackQueue.getActive()).toBeNull();
 });
+
+test('subscribers are notified only after the sound has started', async () => {
+  const soundCounts: number[] = [];
+  const unsubscribe = playbackQueue.subscribe(() => soundCounts.push(fakeDevice.playedSounds.length));
+  void playbackQueue.enqueue({ clip: createClip('first') });
+  await flushPromises();
+  unsubscribe();
+
+  expect(soundCounts).toEqual([1]);
+});

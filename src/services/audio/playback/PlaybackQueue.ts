@@ -1,5 +1,4 @@
-import { createStore } from 'zustand/vanilla';
-
+import { createEmitter } from '../../../utils/createEmitter';
 import type { ActivePlayback, AudioRoute, Clip, PlaybackRequest, PlaybackResult } from '../types';
 import type { PlayClip } from './types';
 
@@ -13,10 +12,11 @@ interface Entry {
 
 /** Plays clips one at a time, in the order of `enqueue`. It uses no timers. */
 export class PlaybackQueue {
-  private readonly active = createStore<ActivePlayback | null>(() => null);
+  private readonly changes = createEmitter();
   private readonly holds = new Set<symbol>();
   private waitingEntries: Entry[] = [];
   private playingEntry: Entry | null = null;
+  private active: ActivePlayback | null = null;
   private defaultSpeed = 1;
 
   constructor(
@@ -24,8 +24,10 @@ export class PlaybackQueue {
     private readonly getRoute: () => AudioRoute,
   ) {}
 
-  readonly getActive = this.active.getState;
-  readonly subscribe = this.active.subscribe;
+  /** Includes a clip that is still starting, so the echo guard covers its first sample. */
+  readonly getActive = (): ActivePlayback | null => this.active;
+  /** Listeners are called after a clip has started, so that their renders cannot delay it. */
+  readonly subscribe = this.changes.subscribe;
 
   setDefaultSpeed(speed: number): void {
     this.defaultSpeed = speed;
@@ -74,7 +76,7 @@ export class PlaybackQueue {
     if (this.playingEntry) return;
     const [entry] = this.waitingEntries;
     if (!entry?.clip || this.holds.size > 0) {
-      this.active.setState(null);
+      this.clearActive();
       return;
     }
 
@@ -87,13 +89,23 @@ export class PlaybackQueue {
     });
   }
 
+  private clearActive(): void {
+    if (!this.active) return;
+    this.active = null;
+    this.changes.emit();
+  }
+
   private async playEntry({ request, abortController }: Entry, clip: Clip): Promise<PlaybackResult> {
-    const { output = 'system', speed = this.defaultSpeed, groupId, onStart = () => {} } = request;
+    const { output = 'system', speed = this.defaultSpeed, groupId } = request;
     // Speech for the earphones is private, so it never falls back to the loudspeaker.
     if (output === 'earphones' && this.getRoute().earphones === 'absent') return 'unavailable';
 
     // Phones report a Bluetooth speaker as earphones, so the system's output always counts as audible.
-    this.active.setState({ groupId, isAudibleToMicrophone: output !== 'earphones' }, true);
+    this.active = { groupId, isAudibleToMicrophone: output !== 'earphones' };
+    const onStart = () => {
+      this.changes.emit();
+      request.onStart?.();
+    };
     try {
       return await this.playClip(clip, { output, speed, onStart, signal: abortController.signal });
     } catch {

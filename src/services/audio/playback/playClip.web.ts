@@ -1,11 +1,12 @@
 import type { PlaybackResult } from '../types';
+import { getRunningContext, openOutput, playBuffer } from './bufferPlayer.web';
 import { playPhoneVoice } from './phoneVoice';
 import type { AudioClip, PlayClip, PlayOptions } from './types';
 
 // Safari grants autoplay per element, so all clips share one.
 let sharedElement: HTMLAudioElement | undefined;
 
-async function playAudio(clip: AudioClip, { speed, signal, onStart }: PlayOptions): Promise<PlaybackResult> {
+async function playElement(clip: AudioClip, { speed, signal, onStart }: PlayOptions): Promise<PlaybackResult> {
   const element = (sharedElement ??= new Audio());
   const url = URL.createObjectURL(new Blob([clip.bytes.slice()], { type: clip.mimeType }));
   const listeners = new AbortController();
@@ -34,5 +35,10 @@ async function playAudio(clip: AudioClip, { speed, signal, onStart }: PlayOption
 }
 
 /** Browsers play on the system's output only, so `options.output` has no effect. */
-export const playClip: PlayClip = (clip, options) =>
-  clip.kind === 'audio' ? playAudio(clip, options) : playPhoneVoice(clip, options);
+export const playClip: PlayClip = (clip, options) => {
+  if (clip.kind === 'phoneVoice') return playPhoneVoice(clip, options);
+  // A running context starts sooner than the element, but only the element keeps the pitch at other speeds.
+  const context = options.speed === 1 ? getRunningContext() : undefined;
+  const playback = context ? playBuffer(context, clip, options) : playElement(clip, options);
+  return playback.finally(openOutput);
+};

@@ -6,7 +6,7 @@ import { OpenTurn } from './OpenTurn';
 const SPEECH_PROBABILITY = 0.5;
 /** Audio after the last pause is dropped, so anything that might be speech ends the pause. */
 const RESUME_PROBABILITY = 0.25;
-const PAUSE_FRAME_COUNT = toFrameCount(160);
+const PAUSE_FRAME_COUNT = toFrameCount(128);
 
 /** Tap-to-talk: the user starts and ends the turn, and pauses only trigger speculation. */
 export class ManualTurnDetector {

@@ -8,7 +8,7 @@ const PRE_ROLL_FRAME_COUNT = toFrameCount(480);
 /** In noise the onset is confirmed late, so the pre-roll grows over the uncertain frames before it. */
 const MAX_PRE_ROLL_FRAME_COUNT = toFrameCount(1200);
 const ONSET_FRAME_COUNT = toFrameCount(96);
-const PAUSE_FRAME_COUNT = toFrameCount(160);
+const PAUSE_FRAME_COUNT = toFrameCount(128);
 const TIMEOUT_FRAME_COUNT = toFrameCount(1200);
 
 const SILENT_FRAME = new Int16Array(FRAME_SAMPLE_COUNT);
