@@ -1,4 +1,5 @@
 import type { PlaybackResult } from '../types';
+import { decodeWav } from './decodeWav';
 import type { AudioClip, PlayOptions } from './types';
 
 /** A running context keeps the output device open, so it is suspended after this long without use. */
@@ -22,14 +23,23 @@ export function getRunningContext(): AudioContext | undefined {
   return sharedContext?.state === 'running' ? sharedContext : undefined;
 }
 
+async function decodeClip(context: AudioContext, { bytes }: AudioClip): Promise<AudioBuffer> {
+  // `decodeAudioData` resolves in a later task, which waits behind any render, so it is the fallback.
+  const wav = decodeWav(bytes);
+  // It also detaches its argument, and `bytes` is kept for replay.
+  if (!wav) return context.decodeAudioData(bytes.slice().buffer);
+  const buffer = context.createBuffer(1, wav.samples.length, wav.sampleRate);
+  buffer.copyToChannel(wav.samples, 0);
+  return buffer;
+}
+
 /** Ignores `options.speed`. Call `openOutput` afterwards, which restarts the idle timeout. */
 export async function playBuffer(
   context: AudioContext,
   clip: AudioClip,
   { signal, onStart }: PlayOptions,
 ): Promise<PlaybackResult> {
-  // Decoding detaches its argument, and `clip.bytes` is kept for replay.
-  const buffer = await context.decodeAudioData(clip.bytes.slice().buffer);
+  const buffer = await decodeClip(context, clip);
   if (signal.aborted || context.state !== 'running') return 'stopped';
 
   const source = new AudioBufferSourceNode(context, { buffer });

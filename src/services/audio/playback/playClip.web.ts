@@ -6,7 +6,10 @@ import type { AudioClip, PlayClip, PlayOptions } from './types';
 // Safari grants autoplay per element, so all clips share one.
 let sharedElement: HTMLAudioElement | undefined;
 
-async function playElement(clip: AudioClip, { speed, signal, onStart }: PlayOptions): Promise<PlaybackResult> {
+async function playElement(
+  clip: AudioClip,
+  { speed, signal, onStart }: PlayOptions,
+): Promise<PlaybackResult> {
   const element = (sharedElement ??= new Audio());
   const url = URL.createObjectURL(new Blob([clip.bytes.slice()], { type: clip.mimeType }));
   const listeners = new AbortController();
