@@ -12,6 +12,22 @@ import { ScreenHeader } from '../../../components/ScreenHeader';
 import { colors, radii, sizes, spacing } from '../../../constants/theme';
 import { useCameraPermission } from '../../../hooks/useCameraPermission';
 
+const FRAME_POLL_INTERVAL_MS = 100;
+const MAX_ATTEMPT_COUNT = 50;
+
+/** In a browser, expo-camera reports that it is ready before the video has its first frame. */
+async function takePictureWhenReady(camera: CameraView | null): Promise<string | null> {
+  for (let attemptCount = 1; ; attemptCount += 1) {
+    try {
+      return (await camera?.takePictureAsync())?.uri ?? null;
+    } catch (error) {
+      const isWaitingForFrame = (error as { code?: string }).code === 'ERR_CAMERA_NOT_READY';
+      if (!isWaitingForFrame || attemptCount === MAX_ATTEMPT_COUNT) throw error;
+      await new Promise((resolve) => setTimeout(resolve, FRAME_POLL_INTERVAL_MS));
+    }
+  }
+}
+
 interface CameraCaptureProps {
   /** Receives a function that takes the picture and resolves with its URI. */
   onCapture: (takePicture: () => Promise<string | null>) => void;
@@ -32,7 +48,7 @@ export function CameraCapture({ onCapture, onClose }: CameraCaptureProps) {
 
   function capturePhoto() {
     setStatus('capturing');
-    onCapture(async () => (await cameraRef.current?.takePictureAsync())?.uri ?? null);
+    onCapture(() => takePictureWhenReady(cameraRef.current));
   }
 
   function renderContent() {
