@@ -1,4 +1,5 @@
 import { NOTICE_DISMISSED_KEY } from '../dev/noticeStorageKey';
+import { createEmailAddress, requestCode } from './support/accounts';
 import { expect, test } from './support/fixtures';
 
 test("the browser's back button closes a screen", async ({ createPerson }) => {
@@ -9,6 +10,35 @@ test("the browser's back button closes a screen", async ({ createPerson }) => {
   await page.goBack();
 
   await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
+});
+
+test("the browser's back button returns to the languages in onboarding", async ({ createDevice }) => {
+  const { page } = await createDevice();
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await expect(page.getByRole('button', { name: 'I understand' })).toBeVisible();
+
+  await page.goBack();
+
+  await expect(page.getByRole('heading', { name: 'Which language do you speak?' })).toBeVisible();
+});
+
+test("the browser's back button returns from the code to the typed address", async ({ createPerson }) => {
+  const person = await createPerson({ path: '/settings' });
+  const email = createEmailAddress();
+  await requestCode(person, email);
+
+  await person.page.goBack();
+
+  await expect(person.page.getByRole('textbox', { name: person.t('account.emailLabel') })).toHaveValue(email);
+});
+
+test('reloading the code step asks for the address again', async ({ createPerson }) => {
+  const person = await createPerson({ path: '/settings' });
+  await requestCode(person, createEmailAddress());
+
+  await person.page.reload();
+
+  await expect(person.page.getByRole('textbox', { name: person.t('account.emailLabel') })).toBeVisible();
 });
 
 test('going back from a linked screen stays in the app', async ({ createPerson }) => {

@@ -1,6 +1,7 @@
-import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
+import { createStackNavigator } from '@react-navigation/stack';
 
 import { lazyScreen } from './lazyScreen';
+import { stackScreenOptions } from './stackScreenOptions';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
 
@@ -53,12 +54,9 @@ const PlusScreen = lazyScreen(() => import('../screens/Plus/PlusScreen'), 'PlusS
 
 const Stack = createStackNavigator<RootStackParamList>();
 
-// Without `flex: 1` a card on the web grows with its content instead of scrolling.
-const screenOptions: StackNavigationOptions = { headerShown: false, cardStyle: { flex: 1 } };
-
 export function RootNavigator() {
   return (
-    <Stack.Navigator screenOptions={screenOptions}>
+    <Stack.Navigator screenOptions={stackScreenOptions}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="FaceToFace" component={FaceToFaceScreen} options={{ gestureEnabled: false }} />
       <Stack.Screen name="Simultaneous" component={SimultaneousScreen} />

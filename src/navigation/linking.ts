@@ -38,7 +38,7 @@ export const linking: LinkingOptions<RootStackParamList> = {
       ImportTerms: 'glossaries/:glossaryId/import',
       Dialects: 'dialects',
       Dialect: 'dialects/:dialect',
-      LinkEmail: 'settings/email',
+      LinkEmail: { screens: { Address: 'settings/email', Code: 'settings/email/code' } },
       Licenses: 'settings/licenses',
     },
   },

@@ -12,6 +12,11 @@ export type TabParamList = {
   Settings: undefined;
 };
 
+export type LinkEmailParamList = {
+  Address: undefined;
+  Code: undefined;
+};
+
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   FaceToFace: undefined;
@@ -31,7 +36,7 @@ export type RootStackParamList = {
   ImportTerms: { glossaryId: string };
   Dialects: undefined;
   Dialect: { dialect: string };
-  LinkEmail: undefined;
+  LinkEmail: NavigatorScreenParams<LinkEmailParamList> | undefined;
   Licenses: undefined;
 };
 

@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
+import { BackHandler } from 'react-native';
 
 import { installFakeHttp } from '../../../test/fakeHttp';
 import { useSessionStore } from '../../stores/sessionStore';
@@ -22,7 +22,6 @@ test('accepting the notice creates a guest', async () => {
 });
 
 test("Android's back button returns to the languages", () => {
-  jest.replaceProperty(Platform, 'OS', 'android');
   const addListener = jest.spyOn(BackHandler, 'addEventListener');
   openAccuracyNotice();
 

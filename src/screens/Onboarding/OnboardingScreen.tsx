@@ -1,26 +1,8 @@
-import { useEffect, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
-
 import { AccuracyStep } from './components/AccuracyStep';
 import { LanguageStep } from './components/LanguageStep';
+import { useOnboardingStep } from './hooks/useOnboardingStep';
 
 export function OnboardingScreen() {
-  const [step, setStep] = useState<'language' | 'accuracy'>('language');
-
-  useEffect(() => {
-    if (step === 'language' || Platform.OS !== 'android') {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setStep('language');
-      return true;
-    });
-    return () => subscription.remove();
-  }, [step]);
-
-  return step === 'language' ? (
-    <LanguageStep onContinue={() => setStep('accuracy')} />
-  ) : (
-    <AccuracyStep onBack={() => setStep('language')} />
-  );
+  const { step, goForward, goBack } = useOnboardingStep();
+  return step === 'language' ? <LanguageStep onContinue={goForward} /> : <AccuracyStep onBack={goBack} />;
 }

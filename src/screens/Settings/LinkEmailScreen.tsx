@@ -1,54 +1,43 @@
+import { createStackNavigator, type StackScreenProps } from '@react-navigation/stack';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import type { Credentials } from '../../api/credentials';
-import type { RootScreenProps } from '../../navigation/types';
-import { showToast } from '../../services/feedback/toasts';
-import { discardCredentials } from '../../stores/accountActions';
-import { refreshProfile } from '../../stores/profileStore';
-import { CodeStep } from './components/CodeStep';
+import { stackScreenOptions } from '../../navigation/stackScreenOptions';
+import type { LinkEmailParamList, RootScreenProps } from '../../navigation/types';
 import { EmailStep } from './components/EmailStep';
-import { MergeStep } from './components/MergeStep';
+import { VerificationSteps } from './components/VerificationSteps';
 
-export function LinkEmailScreen({ navigation }: RootScreenProps<'LinkEmail'>) {
-  const { t } = useTranslation();
+type StepProps = StackScreenProps<LinkEmailParamList>;
+
+const Stack = createStackNavigator<LinkEmailParamList>();
+
+/** Each step is a route, so that the system's back button returns from the code to the address. */
+export function LinkEmailScreen({ navigation: rootNavigation }: RootScreenProps<'LinkEmail'>) {
+  // A route parameter would put the address into the URL on the web.
   const [email, setEmail] = useState('');
-  const [isCodeSent, setIsCodeSent] = useState(false);
-  const [existingAccount, setExistingAccount] = useState<Credentials | null>(null);
 
-  async function finishVerification(account: Credentials | null) {
-    if (account) {
-      setExistingAccount(account);
-      return;
-    }
-    await refreshProfile();
-    showToast({ message: t('account.linked'), tone: 'success' });
-    navigation.goBack();
-  }
-
-  if (existingAccount) {
+  function renderEmailStep({ navigation }: StepProps) {
     return (
-      <MergeStep
-        email={email}
-        account={existingAccount}
-        onBack={() => {
-          discardCredentials(existingAccount);
-          navigation.goBack();
+      <EmailStep
+        onCodeSent={(address) => {
+          setEmail(address);
+          navigation.navigate('Code');
         }}
+        onBack={navigation.goBack}
       />
     );
   }
-  if (isCodeSent) {
-    return <CodeStep email={email} onVerified={finishVerification} onBack={() => setIsCodeSent(false)} />;
+
+  function renderVerification({ navigation }: StepProps) {
+    return (
+      <VerificationSteps email={email} onBack={navigation.goBack} onClose={() => rootNavigation.pop()} />
+    );
   }
+
   return (
-    <EmailStep
-      initialEmail={email}
-      onCodeSent={(address) => {
-        setEmail(address);
-        setIsCodeSent(true);
-      }}
-      onBack={navigation.goBack}
-    />
+    <Stack.Navigator screenOptions={stackScreenOptions}>
+      <Stack.Screen name="Address">{renderEmailStep}</Stack.Screen>
+      {/* `email` is empty when the browser reloads this route. */}
+      <Stack.Screen name="Code">{email === '' ? renderEmailStep : renderVerification}</Stack.Screen>
+    </Stack.Navigator>
   );
 }

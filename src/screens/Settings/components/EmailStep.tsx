@@ -10,14 +10,13 @@ import { getErrorMessage } from '../../../i18n/errorMessages';
 import { LinkStep } from './LinkStep';
 
 interface EmailStepProps {
-  initialEmail: string;
   onCodeSent: (email: string) => void;
   onBack: () => void;
 }
 
-export function EmailStep({ initialEmail, onCodeSent, onBack }: EmailStepProps) {
+export function EmailStep({ onCodeSent, onBack }: EmailStepProps) {
   const { t } = useTranslation();
-  const [text, setText] = useState(initialEmail);
+  const [text, setText] = useState('');
   const { runAction, isPending, error, clearError } = useAction();
   const email = text.trim();
   const canSubmit = email !== '' && !isPending;
