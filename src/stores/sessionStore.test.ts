@@ -18,7 +18,8 @@ const draftOptions = {
 const useDraftStore = createPersistedStore(draftOptions);
 
 const wipeFiles = jest.fn(async () => undefined);
-registerUserStore({ reset: () => undefined, wipe: wipeFiles });
+const loadFiles = jest.fn(async (): Promise<void> => undefined);
+registerUserStore({ load: loadFiles, reset: () => undefined, wipe: wipeFiles });
 
 async function refuseRefreshToken({ isAccountDeleted }: { isAccountDeleted: boolean }): Promise<void> {
   sessionEndings.emit({ userId: 'a', isAccountDeleted });
@@ -33,6 +34,14 @@ beforeEach(async () => {
   await startSession({ userId: 'a', token: 'token-a', refreshToken: 'refresh-a' });
   useDraftStore.setState({ text: 'hello' });
   wipeFiles.mockClear();
+});
+
+test('a session that ends while its stores load is not restored', async () => {
+  loadFiles.mockImplementationOnce(() => refuseRefreshToken({ isAccountDeleted: false }));
+
+  await restoreSession();
+
+  expect(useSessionStore.getState()).toEqual({ userId: null, previousUserId: 'a' });
 });
 
 test('a restart restores the user and the stores', async () => {

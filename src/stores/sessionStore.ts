@@ -2,7 +2,13 @@ import { z } from 'zod';
 import { create } from 'zustand';
 
 import { sessionEndings, type SessionEnding } from '../api/accessToken';
-import { clearCredentials, loadCredentials, saveCredentials, type Credentials } from '../api/credentials';
+import {
+  clearCredentials,
+  getCredentials,
+  loadCredentials,
+  saveCredentials,
+  type Credentials,
+} from '../api/credentials';
 import { createGuest } from '../api/generated';
 import { DEVICE_OWNER, listStoredUserIds, wipeUserStorage } from '../services/storage/deviceStorage';
 import { createStoredValue } from '../services/storage/storedValue';
@@ -26,7 +32,10 @@ export async function restoreSession(): Promise<void> {
   const credentials = await loadCredentials();
   if (credentials) {
     await loadUserStores(credentials.userId);
-    useSessionStore.setState({ userId: credentials.userId, previousUserId: null });
+    // A store's first request can end the session while the other stores still load.
+    if (getCredentials() !== null) {
+      useSessionStore.setState({ userId: credentials.userId, previousUserId: null });
+    }
   } else {
     useSessionStore.setState({ userId: null, previousUserId: await storedDataOwner.read(DEVICE_OWNER) });
   }
