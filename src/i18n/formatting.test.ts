@@ -16,6 +16,10 @@ test('Thai dates use the Gregorian year', () => {
   expect(formatDate(new Date(2026, 4, 3), 'th')).toContain('2026');
 });
 
+test('Arabic dates use Latin digits, like the counts beside them', () => {
+  expect(formatDate(new Date(2027, 4, 23), 'ar')).toContain('23');
+});
+
 test.each([
   [5_900, '0:05'],
   [768_000, '12:48'],

@@ -3,6 +3,7 @@ import { isToday } from 'date-fns/isToday';
 import { isYesterday } from 'date-fns/isYesterday';
 
 import { LANGUAGES, type LanguageCode } from '../constants/languages';
+import { createDateFormatter, NUMBERING_SYSTEM, type DateFormatter } from './dateFormatter';
 import { i18n } from './i18n';
 
 /** A Date, an ISO 8601 string or milliseconds since the epoch. */
@@ -12,7 +13,7 @@ const BYTES_PER_KILOBYTE = 1024;
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 // Constructing an Intl formatter costs far more than using one, and lists format every row.
-const dateFormats = new Map<string, Intl.DateTimeFormat>();
+const dateFormatters = new Map<string, DateFormatter>();
 const numberFormats = new Map<string, Intl.NumberFormat>();
 
 /** Formats with any Intl options, always in the Gregorian calendar. */
@@ -22,11 +23,9 @@ export function formatDateTime(
   options: Intl.DateTimeFormatOptions,
 ): string {
   const cacheKey = `${language} ${JSON.stringify(options)}`;
-  const format =
-    dateFormats.get(cacheKey) ??
-    new Intl.DateTimeFormat(LANGUAGES[language].locale, { calendar: 'gregory', ...options });
-  dateFormats.set(cacheKey, format);
-  return format.format(new Date(date));
+  const formatter = dateFormatters.get(cacheKey) ?? createDateFormatter(language, options);
+  dateFormatters.set(cacheKey, formatter);
+  return formatter(new Date(date));
 }
 
 /** "9:12 AM" */
@@ -57,7 +56,9 @@ export function formatNumber(
   options?: Intl.NumberFormatOptions,
 ): string {
   const cacheKey = `${language} ${JSON.stringify(options)}`;
-  const format = numberFormats.get(cacheKey) ?? new Intl.NumberFormat(LANGUAGES[language].locale, options);
+  const format =
+    numberFormats.get(cacheKey) ??
+    new Intl.NumberFormat(LANGUAGES[language].locale, { numberingSystem: NUMBERING_SYSTEM, ...options });
   numberFormats.set(cacheKey, format);
   return format.format(value);
 }
