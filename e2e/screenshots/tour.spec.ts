@@ -79,7 +79,7 @@ test('tour of the main screens', async ({ createPerson, createAccount }) => {
   const note = await seedNote(person);
   const glossaryId = await seedGlossary(person.api, 'Dock 3', [
     WELDING,
-    { sourceLang: FACING, sourceText: SHORT_LINE.facing, targetLang: OWN, targetText: SHORT_LINE.own },
+    { sourceLang: FACING, sourceText: LONG_LINE.facing, targetLang: OWN, targetText: LONG_LINE.own },
   ]);
 
   await captureInterpreter(person);

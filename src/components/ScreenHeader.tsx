@@ -27,9 +27,7 @@ export function ScreenHeader({
   const { t } = useTranslation();
   return (
     <View style={styles.header}>
-      {onBack && (
-        <IconButton icon="chevron-back" accessibilityLabel={t('common.back')} onPress={onBack} />
-      )}
+      {onBack && <IconButton icon="chevron-back" accessibilityLabel={t('common.back')} onPress={onBack} />}
       {leading}
       <View style={styles.titles}>
         {!!title && (
@@ -43,7 +41,7 @@ export function ScreenHeader({
           </AppText>
         )}
         {!!subtitle && (
-          <AppText variant="secondary" maxFontSizeMultiplier={1.4} numberOfLines={1}>
+          <AppText variant="secondary" maxFontSizeMultiplier={1.4} numberOfLines={2}>
             {subtitle}
           </AppText>
         )}

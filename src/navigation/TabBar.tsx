@@ -45,6 +45,7 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps) {
         align="center"
         numberOfLines={1}
         maxFontSizeMultiplier={1.2}
+        style={styles.label}
       >
         {t(labelKey)}
       </AppText>
@@ -92,11 +93,26 @@ const styles = StyleSheet.create({
     borderTopColor: colors.border,
     boxShadow: shadows.tabBar,
   },
-  tabs: { flexDirection: 'row', width: '100%', maxWidth: sizes.maxContentWidth },
-  tab: { flex: 1, alignItems: 'center', gap: spacing.xxs, minHeight: sizes.touchTarget },
+  tabs: {
+    flexDirection: 'row',
+    gap: spacing.xxs,
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    paddingHorizontal: spacing.xs,
+  },
+  // Tabs start from their content's width, so that a long label takes space from the short ones.
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: spacing.xxs,
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+  },
+  label: { maxWidth: '100%' },
   pressed: { opacity: opacities.pressed },
   indicator: {
-    width: 56,
+    width: 48,
     height: 32,
     alignItems: 'center',
     justifyContent: 'center',

@@ -11,6 +11,7 @@ const LEFT_TO_RIGHT_ISOLATE = '\u2066';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
 const NO_BREAK_SPACE = '\u00A0';
 const LATIN_RUN = /[A-Za-z\d][A-Za-z\d .,:/%°-]*[A-Za-z\d%°²³]/g;
+const SEPARATOR_AFTER_LATIN = /([A-Za-z\d]) · /g;
 const NUMBER_WITH_SUFFIX = /^\d.*[A-Za-z°-]/;
 
 /** Returns the DOM attributes that set the direction and language on the web. */
@@ -41,9 +42,14 @@ function joinUnits(run: string): string {
   return run.replace(/(\d) (?=[A-Za-z°])/g, `$1${NO_BREAK_SPACE}`);
 }
 
+/** Without the mark, "Dock 3 · 2 …" forms one left-to-right run, which separates the 2 from its noun. */
+function markSeparators(text: string): string {
+  return text.replace(SEPARATOR_AFTER_LATIN, `$1${RIGHT_TO_LEFT_MARK} · `);
+}
+
 /** Isolates runs such as "3.5 mm" and "010-1234", whose parts right-to-left text would reverse. */
 export function isolateNumericRuns(text: string): string {
-  return text.replace(LATIN_RUN, (run) =>
+  return markSeparators(text).replace(LATIN_RUN, (run) =>
     NUMBER_WITH_SUFFIX.test(run)
       ? `${LEFT_TO_RIGHT_ISOLATE}${joinUnits(run)}${POP_DIRECTIONAL_ISOLATE}`
       : run,

@@ -6,19 +6,22 @@ import type { Conversation, Utterance } from '../sync/records';
 import { getLineText } from './transcript';
 
 const MINUTE_MS = 60_000;
+const NO_BREAK_SPACE = '\u00A0';
 
 export function getNoteTitle(conversation: Conversation, t: TFunction): string {
   return conversation.title || t('notes.untitled');
 }
 
-/** "9:12 AM · 14 min · 8 turns" */
+/** "9:12 AM · 14 min · 8 turns", which wraps only between its parts. */
 export function formatNoteDetails(conversation: Conversation, language: LanguageCode, t: TFunction): string {
   const minutes = Math.max(1, Math.round(conversation.durationMs / MINUTE_MS));
   return [
     formatTime(conversation.createdAt, language),
     t('notes.minutes', { minutes: formatNumber(minutes, language) }),
     t('notes.turnCount', { count: conversation.utteranceCount }),
-  ].join(' · ');
+  ]
+    .map((detail) => detail.replaceAll(' ', NO_BREAK_SPACE))
+    .join(' · ');
 }
 
 /** Returns the whole note as plain text, with each translated line followed by its original. */

@@ -8,6 +8,7 @@ import { LevelMeter } from '../../../components/LevelMeter';
 import { RecordButton } from '../../../components/RecordButton';
 import { type LanguageCode, LANGUAGES } from '../../../constants/languages';
 import { colors, sizes } from '../../../constants/theme';
+import { useIsNarrowLayout } from '../../../hooks/useIsNarrowLayout';
 import type { Side } from '../../../services/interpreter/turn';
 import { useConnectivityStore } from '../../../stores/connectivityStore';
 import {
@@ -134,6 +135,7 @@ export function HalfControls({ language, ...props }: ModeControlsProps & { langu
   const { t } = useTranslation();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const isHandsFree = useInterpreterStore((state) => state.isHandsFree);
+  const isNarrow = useIsNarrowLayout();
   const pickerTitle = t('interpreter.home.myLanguage');
   const { nativeName } = LANGUAGES[language];
 
@@ -147,7 +149,7 @@ export function HalfControls({ language, ...props }: ModeControlsProps & { langu
     <View style={styles.controls}>
       <View style={styles.controlsStart}>
         <Chip
-          flag={language}
+          flag={isNarrow ? undefined : language}
           label={nativeName}
           accessibilityLabel={`${pickerTitle}: ${nativeName}`}
           onPress={openPicker}

@@ -38,9 +38,11 @@ function LanguageButton({ side, language }: { side: Side; language: LanguageCode
         style={styles.languageButton}
       >
         <Flag language={language} size={56} />
-        <AppText variant="heading" language={language} align="center" style={styles.languageName}>
-          {nativeName}
-        </AppText>
+        <View style={styles.languageName}>
+          <AppText variant="heading" language={language} align="center" maxFontSizeMultiplier={1.5}>
+            {nativeName}
+          </AppText>
+        </View>
         <AppText variant="secondary" align="center">
           {side === 'own' ? t('interpreter.home.me') : t(`languages.${language}`)}
         </AppText>

@@ -54,7 +54,7 @@ export function SummaryCards({
               <View style={styles.bullet}>
                 <Icon name="arrow-forward-circle-outline" size={20} color={colors.textMuted} />
               </View>
-              <AppText language={summaryLanguage} selectable style={styles.text}>
+              <AppText language={summaryLanguage} selectable style={styles.actionText}>
                 {item}
               </AppText>
             </View>
@@ -142,6 +142,8 @@ const styles = StyleSheet.create({
   body: { gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   actionItem: { flexDirection: 'row', gap: spacing.sm },
+  // It stays beside its bullet when the summary's direction differs from the interface's.
+  actionText: { flexShrink: 1 },
   bullet: { paddingTop: spacing.xxs },
   text: { flex: 1 },
   button: { alignSelf: 'flex-start' },

@@ -34,7 +34,7 @@ export function TalkCaption({ isLecture }: { isLecture: boolean }) {
         accessibilityLabel={t('rooms.talk.openMic')}
         isSelected={isOpenMic}
         onPress={isOpenMic ? stopMicrophone : () => startMicrophone('openMic')}
-        style={styles.toggle}
+        style={[styles.toggle, !isOpenMic && styles.toggleBesideHint]}
       >
         <AppText variant="label" align="center" color={colors.primaryBright} maxFontSizeMultiplier={1.3}>
           {t(isOpenMic ? 'rooms.talk.openMicOn' : 'rooms.talk.openMic')}
@@ -49,4 +49,5 @@ const styles = StyleSheet.create({
   caption: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
   text: { flexShrink: 1 },
   toggle: { flexShrink: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
+  toggleBesideHint: { flexShrink: 0, maxWidth: '55%' },
 });

@@ -7,6 +7,7 @@ import { Icon } from '../../../components/Icon';
 import { LanguagePickerSheet } from '../../../components/LanguagePickerSheet';
 import type { LanguageCode } from '../../../constants/languages';
 import { colors, spacing } from '../../../constants/theme';
+import { useIsNarrowLayout } from '../../../hooks/useIsNarrowLayout';
 import { getSpeechOutput, isRecognitionWeak, useCapabilitiesStore } from '../../../stores/capabilitiesStore';
 import { type CaptionLanguages, setCaptionLanguage } from '../../../stores/simultaneousSettingsStore';
 import { GlossaryButton } from '../../Glossary/components/GlossaryButton';
@@ -17,6 +18,7 @@ function LanguageChip({ side }: { side: keyof CaptionLanguages }) {
   const language = useCaptionLanguages()[side];
   const capabilities = useCapabilitiesStore();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const isNarrow = useIsNarrowLayout();
   const title = t(`simultaneous.${side}Language`);
   const name = t(`languages.${language}`);
 
@@ -28,7 +30,7 @@ function LanguageChip({ side }: { side: keyof CaptionLanguages }) {
   return (
     <>
       <Chip
-        flag={language}
+        flag={isNarrow ? undefined : language}
         label={name}
         accessibilityLabel={`${title}: ${name}`}
         onPress={() => setIsPickerVisible(true)}
