@@ -15,13 +15,24 @@ from maju.rooms.models import Room, RoomEvent, RoomEventType
 EVENT_PAGE_SIZE = 200
 ACTIVITY_EVENT_TYPES = {"file", "callState"}
 
-# Built once, because every process runs it for every event.
+# Built once, because every process runs them for every event or reconnection.
 SELECT_EVENTS = (
     select(RoomEvent, Utterance)
     .outerjoin(Utterance, Utterance.id == RoomEvent.utterance_id)
     .where(RoomEvent.room_id == bindparam("room_id"), RoomEvent.sequence > bindparam("after_sequence"))
     .order_by(RoomEvent.sequence)
     .limit(EVENT_PAGE_SIZE)
+)
+SELECT_UTTERANCES = (
+    select(RoomEvent.sequence, Utterance)
+    .join(Utterance, Utterance.id == RoomEvent.utterance_id)
+    .where(RoomEvent.room_id == bindparam("room_id"))
+    .where(RoomEvent.sequence.between(bindparam("first_sequence"), bindparam("last_sequence")))
+    .order_by(RoomEvent.sequence)
+    .limit(bindparam("page_size"))
+)
+SELECT_UTTERANCE_SEQUENCE = select(RoomEvent.sequence).where(
+    RoomEvent.room_id == bindparam("room_id"), RoomEvent.utterance_id == bindparam("utterance_id")
 )
 
 
@@ -59,17 +70,15 @@ async def list_utterances(
     session: AsyncSession, room_id: UUID, after_sequence: int, last_sequence: int
 ) -> Sequence[tuple[int, Utterance]]:
     """Return one page of (sequence, utterance) with after_sequence < sequence <= last_sequence."""
-    rows = await session.execute(
-        select(RoomEvent.sequence, Utterance)
-        .join(Utterance, Utterance.id == RoomEvent.utterance_id)
-        .where(RoomEvent.room_id == room_id, RoomEvent.sequence.between(after_sequence + 1, last_sequence))
-        .order_by(RoomEvent.sequence)
-        .limit(EVENT_PAGE_SIZE)
-    )
+    parameters = {
+        "room_id": room_id,
+        "first_sequence": after_sequence + 1,
+        "last_sequence": last_sequence,
+        "page_size": EVENT_PAGE_SIZE,
+    }
+    rows = await session.execute(SELECT_UTTERANCES, parameters)
     return [(sequence, utterance) for sequence, utterance in rows]
 
 
 async def find_utterance_sequence(session: AsyncSession, room_id: UUID, utterance_id: UUID) -> int | None:
-    return await session.scalar(
-        select(RoomEvent.sequence).where(RoomEvent.room_id == room_id, RoomEvent.utterance_id == utterance_id)
-    )
+    return await session.scalar(SELECT_UTTERANCE_SEQUENCE, {"room_id": room_id, "utterance_id": utterance_id})
