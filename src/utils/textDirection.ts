@@ -10,7 +10,7 @@ const RIGHT_TO_LEFT_MARK = '\u200F';
 const LEFT_TO_RIGHT_ISOLATE = '\u2066';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
 const NO_BREAK_SPACE = '\u00A0';
-const LATIN_RUN = /[A-Za-z\d][A-Za-z\d .,:/%°-]*[A-Za-z\d%°²³]/g;
+const LATIN_RUN = /[A-Za-z\d][A-Za-z\d \u00A0\u202F.,:/%°-]*[A-Za-z\d%°²³]/g;
 const SEPARATOR_AFTER_LATIN = /([A-Za-z\d]) · /g;
 const NUMBER_WITH_SUFFIX = /^\d.*[A-Za-z°-]/;
 
