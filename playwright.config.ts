@@ -3,14 +3,16 @@ import { defineConfig } from '@playwright/test';
 import { WEB_URL } from './e2e/support/addresses';
 import { getLaunchOptions } from './e2e/support/browser';
 
+/** These need a Janus server, which `npm run test:calls` starts. */
+const JANUS_TESTS = 'e2e/calls/*.spec.ts';
+
 const [width, height] = (process.env.SCREENSHOT_VIEWPORT ?? '390x844').split('x').map(Number);
 
 export default defineConfig({
   testDir: process.env.SAVE_SCREENSHOTS ? 'e2e/screenshots' : 'e2e',
-  // e2e/calls needs a Janus server, which `npm run test:calls` starts.
-  [process.env.E2E_JANUS_URL ? 'testMatch' : 'testIgnore']: 'e2e/calls/*.spec.ts',
+  ...(process.env.E2E_JANUS_URL ? { testMatch: JANUS_TESTS } : { testIgnore: JANUS_TESTS }),
   forbidOnly: Boolean(process.env.CI),
-  workers: Number(process.env.E2E_WORKERS ?? 1),
+  workers: Number(process.env.E2E_WORKERS) || '50%',
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
