@@ -13,6 +13,8 @@ export default defineConfig({
   ...(process.env.E2E_JANUS_URL ? { testMatch: JANUS_TESTS } : { testIgnore: JANUS_TESTS }),
   forbidOnly: Boolean(process.env.CI),
   workers: Number(process.env.E2E_WORKERS) || '50%',
+  // Playwright reports a test that passes on its retry as flaky.
+  retries: process.env.CI ? 1 : 0,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
