@@ -19,7 +19,8 @@ const useDraftStore = createPersistedStore(draftOptions);
 
 const wipeFiles = jest.fn(async () => undefined);
 const loadFiles = jest.fn(async (): Promise<void> => undefined);
-registerUserStore({ load: loadFiles, reset: () => undefined, wipe: wipeFiles });
+const transferFiles = jest.fn(async (): Promise<void> => undefined);
+registerUserStore({ load: loadFiles, reset: () => undefined, wipe: wipeFiles, transfer: transferFiles });
 
 async function refuseRefreshToken({ isAccountDeleted }: { isAccountDeleted: boolean }): Promise<void> {
   sessionEndings.emit({ userId: 'a', isAccountDeleted });
@@ -42,6 +43,19 @@ test('a session that ends while its stores load is not restored', async () => {
   await restoreSession();
 
   expect(useSessionStore.getState()).toEqual({ userId: null, previousUserId: 'a' });
+});
+
+test('an interrupted merge is completed by the next start, and by no later one', async () => {
+  transferFiles.mockClear().mockRejectedValueOnce(new Error('interrupted'));
+  const account = { userId: 'c', token: 'token-c', refreshToken: 'refresh-c' };
+  await expect(startSession(account, { userId: 'a', transferReason: 'merge' })).rejects.toThrow();
+
+  await restoreSession();
+  await restoreSession();
+
+  const transfer = { sourceUserId: 'a', targetUserId: 'c', reason: 'merge' };
+  expect(transferFiles.mock.calls).toEqual([[transfer], [transfer]]);
+  expect(await listKeys('a', '')).toEqual([]);
 });
 
 test('a restart restores the user and the stores', async () => {

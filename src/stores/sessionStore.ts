@@ -13,7 +13,14 @@ import { createGuest } from '../api/generated';
 import { DEVICE_OWNER, listStoredUserIds, wipeUserStorage } from '../services/storage/deviceStorage';
 import { createStoredValue } from '../services/storage/storedValue';
 import { usePreferencesStore } from './preferencesStore';
-import { loadUserStores, resetUserStores, transferUserData, wipeUserData } from './userStores';
+import {
+  getCurrentUserId,
+  loadUserStores,
+  resetUserStores,
+  transferUserData,
+  wipeUserData,
+  type UserDataTransfer,
+} from './userStores';
 
 interface SessionState {
   /** Null until onboarding has created an account. */
@@ -27,11 +34,28 @@ export const useSessionStore = create<SessionState>(() => ({ userId: null, previ
 /** The user whose data is on the device. It outlives the credentials, which the keystore can lose. */
 const storedDataOwner = createStoredValue('dataOwner', { version: 1, schema: z.string() });
 
+/** Outlives a kill, so that the next start completes the transfer. */
+const storedTransfer = createStoredValue('pendingTransfer', {
+  version: 1,
+  schema: z.object({ sourceUserId: z.string(), targetUserId: z.string(), reason: z.enum(['copy', 'merge']) }),
+});
+
+async function completeTransfer(transfer: UserDataTransfer): Promise<void> {
+  await transferUserData(transfer);
+  await storedTransfer.remove(DEVICE_OWNER);
+  await wipeUserData(transfer.sourceUserId);
+}
+
 /** Resumes the saved session, if there is one, without the network. */
 export async function restoreSession(): Promise<void> {
   const credentials = await loadCredentials();
   if (credentials) {
     await loadUserStores(credentials.userId);
+    const transfer = await storedTransfer.read(DEVICE_OWNER);
+    if (transfer && transfer.targetUserId === getCurrentUserId()) {
+      // A failed transfer stays pending, and must not keep the app from starting.
+      await completeTransfer(transfer).catch(() => undefined);
+    }
     // A store's first request can end the session while the other stores still load.
     if (getCredentials() !== null) {
       useSessionStore.setState({ userId: credentials.userId, previousUserId: null });
@@ -50,22 +74,27 @@ export async function startSession(
   previous?: { userId: string; transferReason?: 'copy' | 'merge' },
 ): Promise<void> {
   const { userId } = credentials;
+  const source = previous?.userId === userId ? undefined : previous;
+  const transfer = source?.transferReason && {
+    sourceUserId: source.userId,
+    targetUserId: userId,
+    reason: source.transferReason,
+  };
   resetUserStores();
+  if (transfer) {
+    // A failed write is shown through `writeFailures`, and the transfer still runs now.
+    await storedTransfer.write(DEVICE_OWNER, transfer).catch(() => undefined);
+  }
   await saveCredentials(credentials);
   await loadUserStores(userId);
   try {
-    if (previous && previous.userId !== userId) {
-      if (previous.transferReason) {
-        await transferUserData({
-          sourceUserId: previous.userId,
-          targetUserId: userId,
-          reason: previous.transferReason,
-        });
-      }
-      await wipeUserData(previous.userId);
+    if (transfer) {
+      await completeTransfer(transfer);
+    } else if (source) {
+      await wipeUserData(source.userId);
     }
   } finally {
-    // The credentials have changed even if the transfer failed; the previous data then stays stored.
+    // The credentials have changed even if the transfer failed; the next start then repeats it.
     // A failed write is shown through `writeFailures`, and the session works without this record.
     await storedDataOwner.write(DEVICE_OWNER, userId).catch(() => undefined);
     useSessionStore.setState({ userId, previousUserId: null });
@@ -92,6 +121,7 @@ export async function wipeSession(userId: string): Promise<void> {
     // A transfer that failed or was interrupted leaves its source user's values.
     await Promise.all((await listStoredUserIds()).map(wipeUserStorage));
     await storedDataOwner.remove(DEVICE_OWNER);
+    await storedTransfer.remove(DEVICE_OWNER);
   } finally {
     await clearCredentials();
     useSessionStore.setState({ userId: null, previousUserId: null });
